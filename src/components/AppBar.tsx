@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {mergeClasses} from '@/theme/mergeClasses';
+
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+export interface AppBarProps {
+  title: string;
+  /** Forms close; other screens go back. */
+  leadingAction?: 'back' | 'close';
+  trailing?: ReactNode;
+  isOnPrimary?: boolean;
+}
+
+export function AppBar({
+  title,
+  leadingAction = 'back',
+  trailing,
+  isOnPrimary = false,
+}: AppBarProps) {
+  const navigation = useNavigation();
+  return (
+    <View className="min-h-[52px] flex-row items-center pl-2 pr-5">
+      <IconButton
+        icon={leadingAction === 'back' ? ArrowLeft : X}
+        label={leadingAction === 'back' ? 'Back' : 'Close'}
+        color={isOnPrimary ? 'on-primary' : 'text-primary'}
+        onPress={() => navigation.goBack()}
+      />
+      <Text
+        role="heading"
+        numberOfLines={1}
+        className={mergeClasses(
+          'flex-1 pr-2 font-semibold text-section',
+          isOnPrimary && 'text-on-primary',
+        )}>
+        {title}
+      </Text>
+      {trailing}
+    </View>
+  );
+}

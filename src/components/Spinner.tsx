@@ -1,0 +1,16 @@
+import {ActivityIndicator} from 'react-native';
+
+import type {ColorToken} from '@/theme/colors';
+import {useTheme} from '@/theme/useTheme';
+
+interface SpinnerProps {
+  color?: ColorToken;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({color = 'primary', size = 'small'}: SpinnerProps) {
+  const {colors} = useTheme();
+  return (
+    <ActivityIndicator aria-label="Loading" color={colors[color]} size={size} />
+  );
+}

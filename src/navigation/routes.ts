@@ -1,0 +1,41 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {Rank} from '@/api/generated';
+import type {Coordinates} from '@/services/LocationService';
+
+/** Opens a form on the contents of an action in "Not sent". */
+interface FailedActionParams {
+  failedActionId?: string;
+}
+
+export type RootStackParamList = {
+  Map: {selectedRestroomId?: string} | undefined;
+  Track: undefined;
+  RestroomDetail: {restroomId: string};
+  /** Edits `restroomId`; without it, adds a pin, with `mapCenter` in view if there is no fix. */
+  RestroomForm:
+    | ({restroomId?: string; mapCenter?: Coordinates} & FailedActionParams)
+    | undefined;
+  NoteForm: {restroomId: string} & FailedActionParams;
+  StoryForm: ({restroomId?: string} & FailedActionParams) | undefined;
+  SignIn: undefined;
+  DisplayName: undefined;
+  Profile: undefined;
+  Promotion: {rank: Rank};
+  MyRestrooms: undefined;
+  MyStories: undefined;
+  FailedActions: undefined;
+  BlockedUsers: undefined;
+  Watches: undefined;
+  ModerationQueue: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,6 @@
+export type DistanceUnits = 'metric' | 'imperial';
+
+export interface LocaleService {
+  defaultUnits: DistanceUnits;
+  uses24HourClock: boolean;
+}
