@@ -1,0 +1,26 @@
+from loopin.schemas import ApiModel
+
+
+class Rank(ApiModel):
+    id: int
+    name: str
+    min_points: int
+
+
+class RankList(ApiModel):
+    items: list[Rank]
+
+
+class Award(ApiModel):
+    """What a contribution earned the caller."""
+
+    points_awarded: int
+    promoted_rank: Rank | None
+
+
+class AvailablePoints(ApiModel):
+    """What each action on a restroom would earn the caller now."""
+
+    rate: int
+    verify: int
+    note: int
