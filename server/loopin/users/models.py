@@ -1,0 +1,38 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from loopin.clock import get_now
+from loopin.database import Base
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # Lower-cased, because it is the subject of authentication.
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str | None]
+    # Case-folded in Python, because PostgreSQL's lower() depends on the database's locale.
+    display_name_key: Mapped[str | None] = mapped_column(unique=True)
+    points: Mapped[int] = mapped_column(default=0)
+    is_moderator: Mapped[bool] = mapped_column(default=False)
+    push_enabled: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class Block(Base):
+    """Hides the notes and stories of `blocked_id` from `blocker_id`."""
+
+    __tablename__ = "blocks"
+    __table_args__ = (CheckConstraint("blocker_id <> blocked_id", name="different_users"),)
+
+    blocker_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    blocked_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
