@@ -37,7 +37,7 @@ async def create_account(
         if display_name is not None:
             name = f"user_{suffix}" if display_name is GENERATED else display_name
             await set_display_name(session, user, name)
-        tokens = await sign_in_device(session, user.id, settings.jwt_secret)
+        tokens = await sign_in_device(session, user.id, settings.token_secret)
     return Account(
         user.id, user.email, user.display_name, tokens.access_token, tokens.refresh_token
     )

@@ -18,15 +18,15 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_jwt_secret(connection: HTTPConnection) -> SecretStr:
+async def get_token_secret(connection: HTTPConnection) -> SecretStr:
     settings: Settings = connection.app.state.settings
-    return settings.jwt_secret
+    return settings.token_secret
 
 
-JwtSecret = Annotated[SecretStr, Depends(get_jwt_secret)]
+TokenSecret = Annotated[SecretStr, Depends(get_token_secret)]
 
 
-async def get_access_claims(credentials: BearerCredentials, secret: JwtSecret) -> AccessClaims:
+async def get_access_claims(credentials: BearerCredentials, secret: TokenSecret) -> AccessClaims:
     claims = decode_access_token(credentials.credentials, secret) if credentials else None
     if claims is None:
         raise ApiException(ErrorCode.UNAUTHORIZED, "bearer token is missing, invalid or expired")
@@ -47,7 +47,7 @@ CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
 async def get_optional_user(
-    session: DatabaseSession, credentials: BearerCredentials, secret: JwtSecret
+    session: DatabaseSession, credentials: BearerCredentials, secret: TokenSecret
 ) -> User | None:
     """Return None without a token. An invalid token is refused, so that the client refreshes it."""
     if credentials is None:

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from loopin.auth import devices, pairing, sign_in
-from loopin.auth.dependencies import CurrentClaims, JwtSecret, LockedUser
+from loopin.auth.dependencies import CurrentClaims, TokenSecret, LockedUser
 from loopin.auth.mailer import MailerDependency
 from loopin.auth.schemas import (
     CodeRequest,
@@ -34,7 +34,7 @@ async def request_code(
     "/verify-code", responses=declare_errors(ErrorCode.INVALID_CODE, ErrorCode.RATE_LIMITED)
 )
 async def verify_code(
-    body: CodeVerification, session: DatabaseSession, secret: JwtSecret, client_ip: ClientIp
+    body: CodeVerification, session: DatabaseSession, secret: TokenSecret, client_ip: ClientIp
 ) -> TokenPair:
     user = await sign_in.redeem_code(session, body.email, body.code, client_ip)
     return await devices.sign_in_device(session, user.id, secret)
@@ -42,7 +42,7 @@ async def verify_code(
 
 @router.post("/refresh", responses=declare_errors(ErrorCode.UNAUTHORIZED))
 async def refresh_tokens(
-    body: RefreshTokenRequest, session: DatabaseSession, secret: JwtSecret
+    body: RefreshTokenRequest, session: DatabaseSession, secret: TokenSecret
 ) -> TokenPair:
     """Rotate the refresh token. The old one stays valid until its successor is first used."""
     return await devices.rotate_tokens(session, body.refresh_token, secret)
@@ -67,6 +67,6 @@ async def create_pairing_code(
 
 @router.post("/redeem-pairing-code", responses=declare_errors(ErrorCode.INVALID_PAIRING_CODE))
 async def redeem_pairing_code(
-    body: PairingCodeRedemption, session: DatabaseSession, secret: JwtSecret
+    body: PairingCodeRedemption, session: DatabaseSession, secret: TokenSecret
 ) -> TokenPair:
     return await pairing.pair_watch(session, body, secret)

@@ -6,32 +6,37 @@ from email.utils import format_datetime, make_msgid
 from typing import Literal, Self
 
 import aiosmtplib
-from pydantic import EmailStr, Field, FilePath, SecretStr, model_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import EmailStr, Field, FilePath, SecretStr, field_validator, model_validator
+from pydantic_settings import BaseSettings
 
 from loopin.auth.mailer import MailError
 from loopin.auth.sign_in import CODE_LIFETIME
 from loopin.clock import get_now
-from loopin.settings import DatabaseSettings
 
 # Below the clients' 15 s timeout, so that the user gets the mail error rather than a timeout.
 SEND_TIMEOUT_SECONDS = 10
+RESERVED_DOMAIN_SUFFIXES = (".example", ".example.com", ".example.net", ".example.org", ".invalid")
 
 
 class SmtpSettings(BaseSettings):
-    model_config = DatabaseSettings.model_config | SettingsConfigDict(env_prefix="SMTP_")
+    smtp_host: str = Field(min_length=1)
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_tls: Literal["starttls", "implicit"] = "starttls"
+    smtp_sender: EmailStr
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_ca_file: FilePath | None = None
 
-    host: str = Field(min_length=1)
-    port: int = Field(default=587, ge=1, le=65535)
-    tls: Literal["starttls", "implicit"] = "starttls"
-    sender: EmailStr
-    username: str | None = None
-    password: SecretStr | None = None
-    ca_file: FilePath | None = None
+    @field_validator("smtp_host")
+    @classmethod
+    def check_smtp_host(cls, smtp_host: str) -> str:
+        if f".{smtp_host.lower()}".endswith(RESERVED_DOMAIN_SUFFIXES):
+            raise ValueError(f"{smtp_host} is a placeholder; set your mail server's host name")
+        return smtp_host
 
     @model_validator(mode="after")
-    def check_credentials(self) -> Self:
-        if (self.username is None) != (self.password is None):
+    def check_smtp_credentials(self) -> Self:
+        if (self.smtp_username is None) != (self.smtp_password is None):
             raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
         return self
 
@@ -42,20 +47,21 @@ class SmtpMailer:
 
     async def send_sign_in_code(self, email: str, code: str) -> None:
         settings = self._settings
+        password = settings.smtp_password
         try:
             # The library's own timeout applies to each SMTP command, not to the whole exchange.
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await aiosmtplib.send(
-                    _build_message(settings.sender, email, code),
+                    _build_message(settings.smtp_sender, email, code),
                     recipients=[email],
-                    hostname=settings.host,
-                    port=settings.port,
-                    username=settings.username,
-                    password=settings.password.get_secret_value() if settings.password else None,
-                    use_tls=settings.tls == "implicit",
+                    hostname=settings.smtp_host,
+                    port=settings.smtp_port,
+                    username=settings.smtp_username,
+                    password=password.get_secret_value() if password else None,
+                    use_tls=settings.smtp_tls == "implicit",
                     # True fails without STARTTLS; the default, None, falls back to plain text.
-                    start_tls=settings.tls == "starttls",
-                    cert_bundle=str(settings.ca_file) if settings.ca_file else None,
+                    start_tls=settings.smtp_tls == "starttls",
+                    cert_bundle=str(settings.smtp_ca_file) if settings.smtp_ca_file else None,
                 )
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailError(f"SMTP delivery failed with {type(error).__name__}") from error

@@ -36,7 +36,7 @@ class EventConnection:
     hub: EventHub
     subscriber: Subscriber
     session_factory: SessionFactory
-    jwt_secret: SecretStr
+    token_secret: SecretStr
 
     async def serve_messages(self) -> None:
         """Run until one of the three loops raises, which a disconnect makes them do."""
@@ -66,7 +66,7 @@ class EventConnection:
                     await self._acknowledge(notification_id)
 
     async def _authenticate(self, access_token: str) -> None:
-        self.subscriber.claims = decode_access_token(access_token, self.jwt_secret)
+        self.subscriber.claims = decode_access_token(access_token, self.token_secret)
         if self.subscriber.claims is None:
             await self._send_message(AuthenticationFailedMessage())
         else:

@@ -3,7 +3,7 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
-from loopin.auth.dependencies import JwtSecret
+from loopin.auth.dependencies import TokenSecret
 from loopin.database import is_database_unavailable
 from loopin.notifications.connection import EventConnection
 from loopin.notifications.hub import EventHub
@@ -12,7 +12,7 @@ router = APIRouter()
 
 
 @router.websocket("/events")
-async def stream_events(websocket: WebSocket, secret: JwtSecret) -> None:
+async def stream_events(websocket: WebSocket, secret: TokenSecret) -> None:
     hub: EventHub = websocket.app.state.event_hub
     await websocket.accept()
     with suppress(WebSocketDisconnect), hub.add_subscriber() as subscriber:

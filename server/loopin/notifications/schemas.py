@@ -9,6 +9,7 @@ from pydantic import ConfigDict, Field, RootModel
 from loopin.notifications.models import NotificationKind
 from loopin.schemas import ApiModel, Latitude, Longitude, Timestamp
 
+MAX_CLIENT_MESSAGE_BYTES = 4096
 MAX_AREA_COUNT = 2
 MAX_AREA_RADIUS_METERS = 50_000
 

@@ -18,6 +18,10 @@ class User(Base):
     # Case-folded in Python, because PostgreSQL's lower() depends on the database's locale.
     display_name_key: Mapped[str | None] = mapped_column(unique=True)
     points: Mapped[int] = mapped_column(default=0)
+    restroom_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    rating_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    verification_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    story_count: Mapped[int] = mapped_column(default=0, server_default="0")
     is_moderator: Mapped[bool] = mapped_column(default=False)
     push_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
