@@ -1,0 +1,6 @@
+import {atom} from 'jotai';
+
+import type {Rank} from '@/api/generated';
+
+/** A promotion that has not been celebrated yet. */
+export const promotedRankAtom = atom<Rank | null>(null);

@@ -1,0 +1,34 @@
+import {useEffect} from 'react';
+
+import {useAppDependencies} from '@/hooks/useAppDependencies';
+import {useIsConnected} from '@/hooks/useIsConnected';
+import {useIsForeground} from '@/hooks/useIsForeground';
+import {useSession} from '@/hooks/useSession';
+import {useToast} from '@/hooks/useToast';
+import {pendingActionsAtom} from '@/offline/actionAtoms';
+
+/** Replays the queue at launch, on reconnect, on foreground and on sign-in. */
+export function useActionReplay(): void {
+  const {replayWorker, store} = useAppDependencies();
+  const isConnected = useIsConnected();
+  const isForeground = useIsForeground();
+  const {userId, isExpired} = useSession();
+  const showToast = useToast();
+
+  useEffect(() => {
+    replayWorker.start();
+    return () => replayWorker.stop();
+  }, [replayWorker]);
+
+  useEffect(() => {
+    if (userId !== null && isConnected && isForeground) {
+      replayWorker.replayPendingActions();
+    }
+  }, [replayWorker, userId, isConnected, isForeground]);
+
+  useEffect(() => {
+    if (isExpired && store.get(pendingActionsAtom).length > 0) {
+      showToast('Sign in again to send your saved changes.');
+    }
+  }, [isExpired, store, showToast]);
+}

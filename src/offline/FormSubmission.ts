@@ -1,0 +1,54 @@
+import type {ActionQueue} from './ActionQueue';
+import type {Contribution, PendingAction} from './PendingAction';
+import type {SubmitResult} from './SubmitResult';
+
+/** Keeps one action id across a form's retries, so that they cannot create a second record. */
+export class FormSubmission {
+  /** The last action that the server may have committed before it failed. */
+  private uncertainAction: PendingAction | null = null;
+  private resultPromise: Promise<SubmitResult> | null = null;
+
+  constructor(
+    private readonly queue: ActionQueue,
+    private actionId?: string,
+  ) {}
+
+  /** A call during an attempt, such as a double tap, shares that attempt's result. */
+  submit(contribution: Contribution): Promise<SubmitResult> {
+    this.resultPromise ??= this.attempt(contribution).finally(() => {
+      this.resultPromise = null;
+    });
+    return this.resultPromise;
+  }
+
+  discard(): void {
+    if (this.uncertainAction !== null) {
+      this.queue.withdraw(this.uncertainAction);
+      this.reset();
+    }
+  }
+
+  /** Leaves whatever is unsent to be replayed in the background. */
+  release(): void {
+    if (this.actionId !== undefined) {
+      this.queue.release(this.actionId);
+    }
+  }
+
+  private async attempt(contribution: Contribution): Promise<SubmitResult> {
+    const action = this.queue.createAction(contribution, this.actionId);
+    this.actionId = action.id;
+    const result = await this.queue.submit(action, {canRetry: true});
+    if (result.status === 'failed') {
+      this.uncertainAction = action;
+    } else if (result.status !== 'refused') {
+      this.reset();
+    }
+    return result;
+  }
+
+  private reset(): void {
+    this.actionId = undefined;
+    this.uncertainAction = null;
+  }
+}
