@@ -16,8 +16,8 @@ export function useActionReplay(): void {
   const showToast = useToast();
 
   useEffect(() => {
-    replayWorker.start();
-    return () => replayWorker.stop();
+    replayWorker.setTimedRetriesEnabled(true);
+    return () => replayWorker.setTimedRetriesEnabled(false);
   }, [replayWorker]);
 
   useEffect(() => {

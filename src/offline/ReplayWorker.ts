@@ -1,12 +1,12 @@
 import type {ApiClient} from '@/api/createApiClient';
 import {describeError} from '@/api/describeError';
 import {type ApiError, getHealth} from '@/api/generated';
-import {getBackoffDelayMs} from '@/api/getBackoffDelayMs';
 import {classifyFailure, getApiError} from '@/api/requestFailure';
 import type {Store} from '@/atoms/Store';
 import {signedInUserIdAtom} from '@/atoms/sessionAtoms';
 
 import type {PendingAction} from './PendingAction';
+import {RetryTimer} from './RetryTimer';
 import type {SubmitResult} from './SubmitResult';
 import {pendingActionsAtom, queueStateAtom} from './actionAtoms';
 import {
@@ -47,12 +47,10 @@ export class ReplayWorker {
   private readonly waiters = new Map<string, Waiter>();
   /** The action whose form is showing a server error and offers Retry. */
   private heldActionId: string | null = null;
-  /** The action that has just used an attempt and must wait for the timer. */
-  private backoffActionId: string | null = null;
-  private failureCount = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private isStarted = false;
-  private isRunning = false;
+  private readonly retryTimer = new RetryTimer(() =>
+    this.replayPendingActions(),
+  );
+  private runPromise: Promise<void> | null = null;
   private isRunRequested = false;
 
   constructor(
@@ -61,15 +59,8 @@ export class ReplayWorker {
     private readonly listener: ReplayListener,
   ) {}
 
-  /** Enables timed retries. */
-  start(): void {
-    this.isStarted = true;
-  }
-
-  stop(): void {
-    this.isStarted = false;
-    this.backoffActionId = null;
-    clearTimeout(this.retryTimer);
+  setTimedRetriesEnabled(isEnabled: boolean): void {
+    this.retryTimer.setEnabled(isEnabled);
   }
 
   awaitFirstAttempt(
@@ -92,12 +83,20 @@ export class ReplayWorker {
     this.replayPendingActions();
   }
 
-  async replayPendingActions(): Promise<void> {
+  /** Resolves when nothing more can be sent for now. */
+  replayPendingActions(): Promise<void> {
     this.isRunRequested = true;
-    if (this.isRunning) {
-      return;
-    }
-    this.isRunning = true;
+    // Deferred, so that `run` cannot finish before its promise is recorded.
+    this.runPromise ??= Promise.resolve().then(() => this.run());
+    return this.runPromise;
+  }
+
+  replayWithoutBackoff(): Promise<void> {
+    this.retryTimer.reset();
+    return this.replayPendingActions();
+  }
+
+  private async run(): Promise<void> {
     try {
       while (this.isRunRequested) {
         this.isRunRequested = false;
@@ -107,7 +106,7 @@ export class ReplayWorker {
         }
       }
     } finally {
-      this.isRunning = false;
+      this.runPromise = null;
       this.settleAllAsQueued();
       this.listener.onIdle();
     }
@@ -116,9 +115,10 @@ export class ReplayWorker {
   private getNextAction(): PendingAction | undefined {
     const [action] = this.store.get(pendingActionsAtom);
     const isBlocked =
-      this.store.get(signedInUserIdAtom) === null ||
-      action?.id === this.heldActionId ||
-      action?.id === this.backoffActionId;
+      action === undefined ||
+      action.userId !== this.store.get(signedInUserIdAtom) ||
+      action.id === this.heldActionId ||
+      this.retryTimer.isDelaying(action.id);
     return isBlocked ? undefined : action;
   }
 
@@ -130,7 +130,7 @@ export class ReplayWorker {
     } catch (error) {
       return this.handleFailure(action, error);
     }
-    this.failureCount = 0;
+    this.retryTimer.reset();
     if (this.isPending(action)) {
       this.listener.onSent(action, response, this.waiters.has(action.id));
       this.store.set(queueStateAtom, state =>
@@ -168,7 +168,7 @@ export class ReplayWorker {
       return true;
     }
     if (!isAttemptUsed) {
-      this.scheduleRetry(++this.failureCount, null);
+      this.retryTimer.scheduleReplay();
       return false;
     }
     const attempts = action.attempts + 1;
@@ -179,7 +179,7 @@ export class ReplayWorker {
     this.store.set(queueStateAtom, state =>
       enqueueAction(state, {...action, attempts}),
     );
-    this.scheduleRetry(attempts, action.id);
+    this.retryTimer.scheduleAttempt(action.id, attempts);
     return false;
   }
 
@@ -210,17 +210,6 @@ export class ReplayWorker {
   private async isServerHealthy(): Promise<boolean> {
     const response = await getHealth({client: this.client, userId: null});
     return response.status === 200;
-  }
-
-  private scheduleRetry(failureCount: number, actionId: string | null): void {
-    if (this.isStarted) {
-      clearTimeout(this.retryTimer);
-      this.backoffActionId = actionId;
-      this.retryTimer = setTimeout(() => {
-        this.backoffActionId = null;
-        this.replayPendingActions();
-      }, getBackoffDelayMs(failureCount));
-    }
   }
 
   private settle(actionId: string, result: SubmitResult): void {

@@ -1,0 +1,1 @@
+export {FailedActionsScreen} from './FailedActionsScreen';
