@@ -1,5 +1,6 @@
 from enum import StrEnum
 from typing import Any
+from uuid import UUID
 
 from pydantic.json_schema import SkipJsonSchema
 
@@ -91,6 +92,16 @@ class ApiException(Exception):
         self.retry_after_seconds = retry_after_seconds
 
 
+class NotFoundException(ApiException):
+    def __init__(self, resource: str, resource_id: UUID) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"{resource} {resource_id} does not exist")
+
+
+class IdConflictException(ApiException):
+    def __init__(self, record_id: UUID) -> None:
+        super().__init__(ErrorCode.ID_CONFLICT, f"id {record_id} belongs to another record")
+
+
 def declare_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
     """Return a route's `responses`. create_app declares 413, 422, 500 and 503 for every route."""
     codes_by_status: dict[int, list[str]] = {}
@@ -100,3 +111,6 @@ def declare_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
         status: {"model": ApiError, "description": ", ".join(status_codes)}
         for status, status_codes in sorted(codes_by_status.items())
     }
+
+
+CONTRIBUTOR_ERRORS = (ErrorCode.UNAUTHORIZED, ErrorCode.DISPLAY_NAME_REQUIRED, ErrorCode.NOT_FOUND)

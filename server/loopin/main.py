@@ -6,16 +6,28 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from loopin.attribute_reports.router import router as attribute_reports_router
 from loopin.auth.mailer import Mailer
+from loopin.auth.router import router as auth_router
+from loopin.auth.sign_in_page import router as sign_in_page_router
 from loopin.body_limit import BodyLimitMiddleware
 from loopin.database import create_engine, create_session_factory
 from loopin.error_handlers import add_error_handlers
 from loopin.errors import ErrorCode, declare_errors
 from loopin.health.router import router as health_router
+from loopin.high_fives.router import router as high_fives_router
+from loopin.moderation.router import router as moderation_router
+from loopin.notes.router import router as notes_router
 from loopin.notifications.listener import run_event_listener
 from loopin.notifications.push import PushService
+from loopin.notifications.router import router as notifications_router
 from loopin.points.router import router as points_router
+from loopin.ratings.router import router as ratings_router
+from loopin.restrooms.router import router as restrooms_router
 from loopin.settings import Settings
+from loopin.stories.router import router as stories_router
+from loopin.users.router import router as users_router
+from loopin.verifications.router import router as verifications_router
 
 # Level 9, the default, takes three times as long on a nearby response and saves a tenth.
 GZIP_LEVEL = 4
@@ -24,7 +36,19 @@ MAX_TRACK_UPLOAD_BYTES = 20 * 1024 * 1024 + 64 * 1024
 
 ROUTERS = (
     health_router,
+    restrooms_router,
+    ratings_router,
+    verifications_router,
+    notes_router,
+    stories_router,
+    high_fives_router,
+    attribute_reports_router,
     points_router,
+    moderation_router,
+    auth_router,
+    sign_in_page_router,
+    users_router,
+    notifications_router,
 )
 
 
@@ -42,9 +66,8 @@ def create_api() -> FastAPI:
             ErrorCode.INTERNAL_ERROR,
             ErrorCode.SERVICE_UNAVAILABLE,
         ),
-        # The interactive pages load scripts from a third party's CDN.
-        docs_url=None,
-        redoc_url=None,
+        # The interactive page loads scripts from a third party's CDN.
+        docs=None,
     )
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(

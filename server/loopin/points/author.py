@@ -1,9 +1,12 @@
-from typing import Self
+from typing import TYPE_CHECKING, Self
 from uuid import UUID
 
 from loopin.points.ranks import get_rank
 from loopin.points.schemas import Rank
 from loopin.schemas import ApiModel
+
+if TYPE_CHECKING:
+    from loopin.users.models import User
 
 
 class Author(ApiModel):
@@ -14,5 +17,5 @@ class Author(ApiModel):
     rank: Rank
 
     @classmethod
-    def from_points(cls, user_id: UUID, display_name: str | None, points: int) -> Self:
-        return cls(id=user_id, display_name=display_name or "", rank=get_rank(points))
+    def from_user(cls, user: "User") -> Self:
+        return cls(id=user.id, display_name=user.display_name or "", rank=get_rank(user.points))

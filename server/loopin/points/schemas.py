@@ -1,3 +1,5 @@
+from typing import Any, Self
+
 from loopin.schemas import ApiModel
 
 
@@ -16,6 +18,11 @@ class Award(ApiModel):
 
     points_awarded: int
     promoted_rank: Rank | None
+
+    @classmethod
+    def combine(cls, resource: ApiModel | dict[str, Any], award: "Award") -> Self:
+        """Build a subclass from the fields of `resource` and `award`."""
+        return cls.model_validate({**dict(resource), **dict(award)})
 
 
 class AvailablePoints(ApiModel):

@@ -113,3 +113,7 @@ class Restroom(ModeratedContent):
     effective_changing_table: Mapped[Availability] = mapped_column(
         _compute_effective_value("changing_table", "yes", "no")
     )
+
+    @property
+    def author_id(self) -> UUID | None:
+        return self.created_by

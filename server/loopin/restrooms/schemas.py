@@ -2,7 +2,7 @@ from datetime import date
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, Strict
 
 from loopin.attribute_reports.schemas import AttributeReport
 from loopin.hours.schemas import OpeningSchedule
@@ -16,11 +16,21 @@ from loopin.restrooms.enums import (
     RestroomStatus,
     RestroomType,
 )
-from loopin.schemas import OMITTED, ApiModel, Latitude, Longitude, Timestamp, TrimmedOrNull
+from loopin.schemas import (
+    OMITTED,
+    ApiModel,
+    Latitude,
+    Longitude,
+    RecordId,
+    Timestamp,
+    TrimmedOrNull,
+)
 
 MAX_RADIUS_METERS = 50_000
 MAX_NEARBY_COUNT = 500
 
+StrictLatitude = Annotated[Latitude, Strict()]
+StrictLongitude = Annotated[Longitude, Strict()]
 Name = Annotated[Annotated[str, Field(max_length=80)] | None, TrimmedOrNull]
 Hours = Annotated[Annotated[str, Field(max_length=120)] | None, TrimmedOrNull]
 AccessNote = Annotated[Annotated[str, Field(max_length=280)] | None, TrimmedOrNull]
@@ -98,8 +108,8 @@ class NearbyQuery(ApiModel):
 
 class RestroomFields(ApiModel):
     type: RestroomType
-    lat: Latitude
-    lng: Longitude
+    lat: StrictLatitude
+    lng: StrictLongitude
     name: Name = None
     fee: Fee = Fee.UNKNOWN
     wheelchair: Availability = Availability.UNKNOWN
@@ -110,7 +120,7 @@ class RestroomFields(ApiModel):
 
 
 class RestroomCreate(RestroomFields):
-    id: UUID | None = Field(default=None, description="Makes the request safe to repeat")
+    id: RecordId = None
     allow_duplicate: bool = False
 
 
@@ -118,8 +128,8 @@ class RestroomUpdate(ApiModel):
     """An absent field is unchanged."""
 
     type: RestroomType = OMITTED
-    lat: Latitude = OMITTED
-    lng: Longitude = OMITTED
+    lat: StrictLatitude = OMITTED
+    lng: StrictLongitude = OMITTED
     name: Name = None
     fee: Fee = OMITTED
     wheelchair: Availability = OMITTED

@@ -12,13 +12,13 @@ MAX_BLOCK_COUNT = 1000
 
 
 async def list_blocked_authors(session: AsyncSession, blocker_id: UUID) -> list[Author]:
-    rows = await session.execute(
-        select(User.id, User.display_name, User.points)
+    users = await session.scalars(
+        select(User)
         .join(Block, Block.blocked_id == User.id)
         .where(Block.blocker_id == blocker_id)
         .order_by(Block.created_at.desc(), User.id)
     )
-    return [Author.from_points(*row) for row in rows]
+    return [Author.from_user(user) for user in users]
 
 
 async def create_block(session: AsyncSession, blocker_id: UUID, blocked_id: UUID) -> None:
