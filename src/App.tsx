@@ -1,5 +1,6 @@
 import {AppProviders, type AppProvidersProps} from './AppProviders';
 import {BackgroundSync} from './background/BackgroundSync';
+import {LocationTracker} from './background/LocationTracker';
 import {SignInPromptSheet} from './modals/SignInPromptSheet';
 import {RootNavigator} from './navigation/RootNavigator';
 
@@ -9,6 +10,7 @@ export function App(props: Omit<AppProvidersProps, 'children'>) {
       <RootNavigator />
       <SignInPromptSheet />
       <BackgroundSync />
+      <LocationTracker />
     </AppProviders>
   );
 }

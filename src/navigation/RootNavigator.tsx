@@ -3,6 +3,8 @@ import {useAtomValue} from 'jotai';
 import {View} from 'react-native';
 
 import {openSheetCountAtom} from '@/atoms/openSheetCountAtom';
+import {MapScreen} from '@/screens/MapScreen';
+import {TrackScreen} from '@/screens/TrackScreen';
 
 import type {RootStackParamList} from './routes';
 
@@ -15,6 +17,8 @@ export function RootNavigator() {
       <Stack.Navigator
         initialRouteName="Map"
         screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Map" component={MapScreen} />
+        <Stack.Screen name="Track" component={TrackScreen} />
         <Stack.Group screenOptions={{animation: 'slide_from_bottom'}}></Stack.Group>
       </Stack.Navigator>
     </View>

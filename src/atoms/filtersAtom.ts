@@ -1,0 +1,5 @@
+import {NO_FILTERS} from '@/domain/filters';
+
+import {createPersistedAtom} from './createPersistedAtom';
+
+export const filtersAtom = createPersistedAtom('filters', NO_FILTERS);

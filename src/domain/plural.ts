@@ -1,0 +1,4 @@
+/** For nouns whose plural adds an "s": "1 pin", "2 pins". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

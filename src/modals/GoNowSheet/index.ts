@@ -1,0 +1,1 @@
+export {GoNowSheet} from './GoNowSheet';

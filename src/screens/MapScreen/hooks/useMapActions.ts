@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {useRequireContributor} from '@/hooks/useRequireContributor';
+import type {Coordinates} from '@/services/LocationService';
+
+export interface MapActions {
+  openRestroom: (restroom: {id: string}) => void;
+  addRestroom: () => void;
+  openTrack: () => void;
+}
+
+export function useMapActions(mapCenter: Coordinates): MapActions {
+  const navigation = useNavigation();
+  const requireContributor = useRequireContributor();
+  return {
+    openRestroom: ({id}) =>
+      navigation.navigate('RestroomDetail', {restroomId: id}),
+    addRestroom: () =>
+      requireContributor(() =>
+        navigation.navigate('RestroomForm', {mapCenter}),
+      ),
+    openTrack: () => navigation.navigate('Track'),
+  };
+}

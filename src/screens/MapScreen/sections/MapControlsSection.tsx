@@ -1,0 +1,73 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Icon} from '@/components/Icon';
+import {FLOATING_SURFACE_CLASS, IconButton} from '@/components/IconButton';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {SHADOWS} from '@/theme/shadows';
+
+import {passThroughStyle} from '../components/passThroughStyle';
+import type {MapActions} from '../hooks/useMapActions';
+
+interface MapControlsSectionProps {
+  /** Banners and cards, stacked under the header. */
+  children: ReactNode;
+  actions: MapActions;
+  hasAddButton: boolean;
+  isZoomedOut: boolean;
+  onRecenter: () => void;
+}
+
+export function MapControlsSection({
+  children,
+  actions,
+  hasAddButton,
+  isZoomedOut,
+  onRecenter,
+}: MapControlsSectionProps) {
+  return (
+    <View className="flex-1 gap-2 px-5 py-3" style={passThroughStyle}>
+      {children}
+      <View
+        className="flex-1 flex-col flex-wrap-reverse content-start gap-3"
+        style={passThroughStyle}>
+        <Touchable
+          aria-label="My route"
+          onPress={actions.openTrack}
+          style={SHADOWS.control}
+          className={`mb-auto flex-row items-center gap-2 self-start rounded-full px-4 ${FLOATING_SURFACE_CLASS}`}>
+          <Icon source={Route} size={18} />
+          <Text className="font-semibold text-label">My route</Text>
+        </Touchable>
+        {hasAddButton && (
+          <IconButton
+            isFloating
+            icon={Plus}
+            label="Add a restroom"
+            onPress={actions.addRestroom}
+          />
+        )}
+        <IconButton
+          isFloating
+          icon={LocateFixed}
+          color="primary"
+          label="Show my location"
+          onPress={onRecenter}
+        />
+      </View>
+      {isZoomedOut && (
+        <View className="pointer-events-none absolute inset-0 items-center justify-center">
+          <View className="rounded-full bg-text-primary px-4 py-2">
+            <Text className="font-medium text-label text-background">
+              Zoom in to see restrooms
+            </Text>
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import {useMemo, useState} from 'react';
+import {View} from 'react-native';
+
+import {RestroomMap} from '@/components/RestroomMap';
+import {STREET_ZOOM, type Size, fitCamera} from '@/domain/mercator';
+import {useDistanceUnits} from '@/hooks/useDistanceUnits';
+import {useMapCamera} from '@/hooks/useMapCamera';
+import {useRestroomMarkers} from '@/hooks/useRestroomMarkers';
+import type {SavedTrack} from '@/offline/restroomCache';
+import {useTheme} from '@/theme/useTheme';
+
+import {createTrackLines, createTrackMarkers} from '../components/trackLayers';
+import type {TrackPasses} from '../hooks/useTrackPasses';
+
+/** How far the timeline's rounded corners reach over the map. */
+export const PANEL_OVERLAP = 20;
+
+const FRAME_INSETS = {top: 36, right: 44, bottom: 36 + PANEL_OVERLAP, left: 44};
+
+interface TrackMapSectionProps {
+  track: SavedTrack;
+  trackPasses: TrackPasses;
+  size: Size;
+  onRestroomPress: (restroomId: string) => void;
+}
+
+export function TrackMapSection({
+  track,
+  trackPasses: {restrooms, longestGap},
+  size,
+  onRestroomPress,
+}: TrackMapSectionProps) {
+  const {colors} = useTheme();
+  const units = useDistanceUnits();
+  const [initialCamera] = useState(() =>
+    fitCamera(track.line, size, FRAME_INSETS, STREET_ZOOM),
+  );
+  const {mapRef, camera, setCamera, moveCamera} = useMapCamera(initialCamera);
+
+  const lines = useMemo(
+    () => createTrackLines(track, longestGap, colors),
+    [track, longestGap, colors],
+  );
+  const {markers, onMarkerPress} = useRestroomMarkers({
+    restrooms,
+    fixedMarkers: createTrackMarkers(track, longestGap, units),
+    camera,
+    size,
+    onRestroomPress,
+    onClusterPress: moveCamera,
+  });
+
+  return (
+    <View className="border-t border-border" style={{height: size.height}}>
+      <RestroomMap
+        ref={mapRef}
+        initialCamera={initialCamera}
+        markers={markers}
+        lines={lines}
+        creditBottom={PANEL_OVERLAP + 8}
+        onCameraChange={setCamera}
+        onMarkerPress={onMarkerPress}
+      />
+    </View>
+  );
+}
