@@ -1,0 +1,20 @@
+import {createRoot} from 'react-dom/client';
+
+import {App} from '@/App';
+import {createAppDependencies} from '@/createAppDependencies';
+
+import {createPreviewServices} from './services/createPreviewServices';
+import {PhoneShell} from './system/PhoneShell';
+
+// A reload stands for a restart, which opens the first screen. Any other visit
+// to a path, such as /profile, stands for the loopin:// link with that path.
+const [navigation] = performance.getEntriesByType('navigation');
+if ((navigation as PerformanceNavigationTiming).type === 'reload') {
+  history.replaceState(null, '', '/');
+}
+
+createRoot(document.getElementById('root')!).render(
+  <PhoneShell>
+    <App dependencies={createAppDependencies(createPreviewServices())} />
+  </PhoneShell>,
+);

@@ -1,0 +1,3 @@
+export {FakeApiError} from './FakeApiError';
+export {FakeServer} from './FakeServer';
+export {buildTokenPair} from './accountHandlers';

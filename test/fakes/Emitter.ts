@@ -1,0 +1,18 @@
+import type {Unsubscribe} from '@/services/Unsubscribe';
+
+export class Emitter<Value> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  get listenerCount(): number {
+    return this.listeners.size;
+  }
+
+  readonly subscribe = (listener: (value: Value) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  readonly emit = (value: Value): void => {
+    [...this.listeners].forEach(listener => listener(value));
+  };
+}
