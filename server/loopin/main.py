@@ -26,13 +26,14 @@ from loopin.ratings.router import router as ratings_router
 from loopin.restrooms.router import router as restrooms_router
 from loopin.settings import Settings
 from loopin.stories.router import router as stories_router
+from loopin.track_search.router import MAX_TRACK_UPLOAD_BYTES
+from loopin.track_search.router import router as track_search_router
 from loopin.users.router import router as users_router
 from loopin.verifications.router import router as verifications_router
 
 # Level 9, the default, takes three times as long on a nearby response and saves a tenth.
 GZIP_LEVEL = 4
 QUERY_TIMEOUT_SECONDS = 10
-MAX_TRACK_UPLOAD_BYTES = 20 * 1024 * 1024 + 64 * 1024
 
 ROUTERS = (
     health_router,
@@ -49,6 +50,7 @@ ROUTERS = (
     sign_in_page_router,
     users_router,
     notifications_router,
+    track_search_router,
 )
 
 

@@ -1,0 +1,99 @@
+"""Reads a GPX file. No error message quotes the file, because it may hold a home address."""
+
+from dataclasses import dataclass
+from io import StringIO
+from xml.etree.ElementTree import iterparse
+from xml.parsers import expat
+
+import gpxpy
+from gpxpy.gpx import GPX, GPXException
+
+from loopin.errors import ErrorCode
+from loopin.track_search.errors import TrackError
+
+MAX_NAME_LENGTH = 120
+FIT_SIGNATURE = b".FIT"
+FIT_SIGNATURE_OFFSET = 8
+
+
+@dataclass(frozen=True)
+class GpxContent:
+    name: str | None
+    # Each segment is a non-empty list of (lat, lng).
+    segments: list[list[tuple[float, float]]]
+
+
+def read_gpx(data: bytes) -> GpxContent:
+    """Return the file's tracks, or its routes if it has no track point."""
+    gpx = _parse_gpx(data)
+    track_points = [segment.points for track in gpx.tracks for segment in track.segments]
+    route_points = [route.points for route in gpx.routes]
+    # A planner that exports both describes the same path twice, and its track is the finer one.
+    has_track = any(track_points)
+    segments = [
+        [(point.latitude, point.longitude) for point in points]
+        for points in (track_points if has_track else route_points)
+        if points
+    ]
+    if not segments and gpx.waypoints:
+        raise TrackError(ErrorCode.TRACK_WAYPOINTS_ONLY, "gpxFile has waypoints but no track")
+    if not segments:
+        raise TrackError(ErrorCode.TRACK_EMPTY, "gpxFile has no track or route points")
+    if not all(abs(lat) <= 90 and abs(lng) <= 180 for points in segments for lat, lng in points):
+        raise TrackError(ErrorCode.TRACK_MALFORMED, "gpxFile has a lat or lon that is out of range")
+
+    paths = gpx.tracks if has_track else gpx.routes
+    # With several paths, the first one's name describes only a part of the file.
+    names = [paths[0].name, gpx.name] if len(paths) == 1 else [gpx.name, paths[0].name]
+    cleaned_names = (" ".join((name or "").split())[:MAX_NAME_LENGTH] for name in names)
+    return GpxContent(name=next(filter(None, cleaned_names), None), segments=segments)
+
+
+def _parse_gpx(data: bytes) -> GPX:
+    if data.startswith(FIT_SIGNATURE, FIT_SIGNATURE_OFFSET):
+        raise TrackError(ErrorCode.TRACK_FIT_FORMAT, "gpxFile is a FIT file, not GPX")
+    if not data.strip():
+        raise TrackError(ErrorCode.TRACK_EMPTY, "gpxFile is empty")
+
+    text = _decode_xml(data)
+    try:
+        _check_root_element(text)
+        return gpxpy.parse(text)
+    except (GPXException, SyntaxError, ValueError) as error:
+        raise TrackError(
+            ErrorCode.TRACK_MALFORMED, "gpxFile has a missing or invalid GPX value"
+        ) from error
+
+
+def _decode_xml(data: bytes) -> str:
+    """Return the document as text, refusing a DOCTYPE before any entity can be declared.
+
+    gpxpy would expand entities and ignore the declared encoding.
+    """
+
+    def refuse_doctype(*_: object) -> None:
+        raise TrackError(ErrorCode.TRACK_MALFORMED, "gpxFile must not have a DOCTYPE")
+
+    text = StringIO()
+    parser = expat.ParserCreate()
+    parser.StartDoctypeDeclHandler = refuse_doctype
+    # Dropped, because its encoding does not apply to the decoded text.
+    parser.XmlDeclHandler = lambda *_: None
+    parser.DefaultHandler = text.write
+    try:
+        # Some exporters put a blank line before the XML declaration.
+        parser.Parse(data.lstrip(), True)
+    except (expat.ExpatError, LookupError, ValueError) as error:
+        raise TrackError(
+            ErrorCode.TRACK_MALFORMED, "gpxFile is truncated or is not well-formed XML"
+        ) from error
+    return text.getvalue()
+
+
+def _check_root_element(text: str) -> None:
+    _, root = next(iterparse(StringIO(text), events=["start"]))
+    root_name = root.tag.rpartition("}")[2]
+    if root_name == "TrainingCenterDatabase":
+        raise TrackError(ErrorCode.TRACK_TCX_FORMAT, "gpxFile is a TCX file, not GPX")
+    if root_name != "gpx":
+        raise TrackError(ErrorCode.TRACK_MALFORMED, "gpxFile is XML, but its root is not <gpx>")
