@@ -69,7 +69,7 @@ export function createReplayListener(
       }
       applySentAction(store, queryClient, action, response);
       summary.sentCount += 1;
-      summary.replayedCount += isAwaited ? 0 : 1;
+      summary.replayedCount += isAwaited || action.isReversal ? 0 : 1;
       summary.pointsAwarded += response.pointsAwarded;
       summary.hasCreatedRestroom ||= action.kind === 'createRestroom';
       if (response.promotedRank !== null) {

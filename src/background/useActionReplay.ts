@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 
 import {useAppDependencies} from '@/hooks/useAppDependencies';
-import {useIsOnline} from '@/hooks/useIsOnline';
 import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useSession} from '@/hooks/useSession';
 import {useToast} from '@/hooks/useToast';
 import {pendingActionsAtom} from '@/offline/actionAtoms';

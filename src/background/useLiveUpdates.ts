@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 
 import {queryKeys} from '@/hooks/queryKeys';
 import {useAppDependencies} from '@/hooks/useAppDependencies';
-import {useIsOnline} from '@/hooks/useIsOnline';
 import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useSession} from '@/hooks/useSession';
 
 import {createRefreshBatcher} from './createRefreshBatcher';

@@ -17,7 +17,13 @@ export function useQueryLifecycle(): void {
   const isForeground = useIsForeground();
   const {userId} = useSession();
 
-  useEffect(() => network.watchConnection(isConnected => onlineManager.setOnline(isConnected)), [network]);
+  useEffect(
+    () =>
+      network.watchConnection(isConnected =>
+        onlineManager.setOnline(isConnected),
+      ),
+    [network],
+  );
   useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
   useEffect(
     () => () =>

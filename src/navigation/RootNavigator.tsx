@@ -3,6 +3,7 @@ import {useAtomValue} from 'jotai';
 import {View} from 'react-native';
 
 import {openSheetCountAtom} from '@/atoms/openSheetCountAtom';
+import {FailedActionsScreen} from '@/screens/FailedActionsScreen';
 import {MapScreen} from '@/screens/MapScreen';
 import {TrackScreen} from '@/screens/TrackScreen';
 
@@ -18,6 +19,7 @@ export function RootNavigator() {
         initialRouteName="Map"
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Map" component={MapScreen} />
+        <Stack.Screen name="FailedActions" component={FailedActionsScreen} />
         <Stack.Screen name="Track" component={TrackScreen} />
         <Stack.Group screenOptions={{animation: 'slide_from_bottom'}}></Stack.Group>
       </Stack.Navigator>

@@ -82,6 +82,7 @@ export class ActionQueue {
             ...action,
             ...reversal,
             id: generateUuid(),
+            isReversal: true,
           });
     });
     this.worker.release(action.id);

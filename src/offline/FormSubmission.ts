@@ -2,6 +2,14 @@ import type {ActionQueue} from './ActionQueue';
 import type {Contribution, PendingAction} from './PendingAction';
 import type {SubmitResult} from './SubmitResult';
 
+/** The server applies a repeated id as an update, except that a verification is immutable. */
+function canAmend(action: PendingAction, contribution: Contribution): boolean {
+  return action.kind === 'verifyRestroom' &&
+    contribution.kind === 'verifyRestroom'
+    ? action.payload.outcome === contribution.payload.outcome
+    : action.kind === contribution.kind;
+}
+
 /** Keeps one action id across a form's retries, so that they cannot create a second record. */
 export class FormSubmission {
   /** The last action that the server may have committed before it failed. */
@@ -36,6 +44,9 @@ export class FormSubmission {
   }
 
   private async attempt(contribution: Contribution): Promise<SubmitResult> {
+    if (this.uncertainAction && !canAmend(this.uncertainAction, contribution)) {
+      this.discard();
+    }
     const action = this.queue.createAction(contribution, this.actionId);
     this.actionId = action.id;
     const result = await this.queue.submit(action, {canRetry: true});

@@ -55,6 +55,8 @@ export type PendingAction = Contribution & {
   createdAt: string;
   /** Failed attempts on a healthy server. */
   attempts: number;
+  /** Cleans up after a discarded form; the user did not ask for it. */
+  isReversal?: boolean;
 };
 
 export type ActionOfKind<Kind extends ActionKind> = Extract<
