@@ -9,7 +9,7 @@ import {type Area, containsPoint} from '@/domain/geometry';
 import {formatCount} from '@/domain/plural';
 import {formatRelativeTime} from '@/domain/relativeTime';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {useIsConnected} from '@/hooks/useIsConnected';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useNow} from '@/hooks/useNow';
 import {coversArea} from '@/offline/RestroomSnapshot';
 import {pendingActionsAtom} from '@/offline/actionAtoms';
@@ -47,11 +47,11 @@ interface CachedBannerProps {
 export function CachedBanner({viewport, fetching}: CachedBannerProps) {
   const {colorScheme} = useTheme();
   const now = useNow();
-  const isConnected = useIsConnected();
+  const isOnline = useIsOnline();
   const fetchedAt = useFetchedAt(viewport);
   const pendingActions = useAtomValue(pendingActionsAtom);
 
-  const cause = isConnected ? 'Can’t refresh' : 'Offline';
+  const cause = isOnline ? 'Can’t refresh' : 'Offline';
   const title =
     fetchedAt === undefined
       ? `${cause} · No saved restrooms here`

@@ -11,7 +11,7 @@ import {formatDistance} from '@/domain/distance';
 import {EMPTY_STATE_RADIUS_METERS} from '@/domain/goNow';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useDistanceUnits} from '@/hooks/useDistanceUnits';
-import {useIsConnected} from '@/hooks/useIsConnected';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useMe} from '@/hooks/useMe';
 
 import type {NoRestroomState} from '../hooks/useGoNowState';
@@ -33,7 +33,7 @@ export function NoRestroomMessage({
   className,
 }: NoRestroomMessageProps) {
   const units = useDistanceUnits();
-  const isConnected = useIsConnected();
+  const isOnline = useIsOnline();
   const addPinPoints = useMe().data?.availablePoints.addPin;
 
   const invitation = addPinPoints
@@ -55,10 +55,10 @@ export function NoRestroomMessage({
     .with('notSaved', () => ({
       icon: CloudOff,
       tone: 'neutral',
-      title: isConnected
+      title: isOnline
         ? 'We couldn’t load restrooms'
         : 'No saved restrooms here',
-      description: isConnected
+      description: isOnline
         ? 'Loopin isn’t answering, and nothing is saved for this area yet.'
         : 'You’re offline, and this area wasn’t saved on your phone.',
       action: {

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {useRequireContributor} from '@/hooks/useRequireContributor';
-import type {Coordinates} from '@/services/LocationService';
 
 export interface MapActions {
   openRestroom: (restroom: {id: string}) => void;
@@ -9,16 +8,14 @@ export interface MapActions {
   openTrack: () => void;
 }
 
-export function useMapActions(mapCenter: Coordinates): MapActions {
+export function useMapActions(): MapActions {
   const navigation = useNavigation();
   const requireContributor = useRequireContributor();
   return {
     openRestroom: ({id}) =>
       navigation.navigate('RestroomDetail', {restroomId: id}),
     addRestroom: () =>
-      requireContributor(() =>
-        navigation.navigate('RestroomForm', {mapCenter}),
-      ),
+      requireContributor(() => navigation.navigate('RestroomForm')),
     openTrack: () => navigation.navigate('Track'),
   };
 }

@@ -25,7 +25,7 @@ export function useMapScreen() {
   const sheets = useGoNowSheets(goNowState);
   const mapFocus = useMapFocus();
   const listView = useListView();
-  const actions = useMapActions(homeCamera.camera.center);
+  const actions = useMapActions();
 
   const highlighted =
     sheets.confirmation?.destination ??

@@ -1,6 +1,6 @@
 import {match} from 'ts-pattern';
 
-import {useIsConnected} from '@/hooks/useIsConnected';
+import {useIsOnline} from '@/hooks/useIsOnline';
 
 import {CachedBanner} from '../components/CachedBanner';
 import {SelectedRestroomCard} from '../components/SelectedRestroomCard';
@@ -13,11 +13,11 @@ import {SearchResultsSection} from './SearchResultsSection';
 export function MapBodySection({model}: {model: MapScreenModel}) {
   const {actions, fetching, goNowState, listView, mapFocus, recenter} = model;
   const {viewport} = model.homeCamera;
-  const isConnected = useIsConnected();
+  const isOnline = useIsOnline();
 
   // The "not saved" message has its own explanation and retry.
   const hasBanner =
-    (fetching.hasFailed || !isConnected) &&
+    (fetching.hasFailed || !isOnline) &&
     !(goNowState.kind === 'notSaved' && mapFocus.focus.subject === 'user');
   const banner = hasBanner && (
     <CachedBanner viewport={viewport} fetching={fetching} />

@@ -7,7 +7,7 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {StateMessage} from '@/components/StateMessage';
 import {Text} from '@/components/Text';
-import {useIsConnected} from '@/hooks/useIsConnected';
+import {useIsOnline} from '@/hooks/useIsOnline';
 
 import {TrackIllustration} from '../components/TrackIllustration';
 
@@ -18,7 +18,7 @@ const EXPORT_STEPS = [
 ];
 
 export function TrackIntroSection({onPickFile}: {onPickFile: () => void}) {
-  const isConnected = useIsConnected();
+  const isOnline = useIsOnline();
   return (
     <>
       <ScrollView contentContainerClassName="gap-4 px-5 pb-6">
@@ -47,7 +47,7 @@ export function TrackIntroSection({onPickFile}: {onPickFile: () => void}) {
         />
       </ScrollView>
       <BottomBar>
-        {!isConnected && (
+        {!isOnline && (
           <Notice
             tone="warning"
             message="You’re offline. Checking a route needs a connection, just once."
