@@ -40,7 +40,7 @@ def import_osm(
     imports = service.list_osm_imports(load_settings(ImportSettings))
     if not imports:
         exit_with_error(
-            'Pass --file, or set IMPORT_REGIONS to JSON such as {"name": [west, south, east, north]}.'
+            'Pass --file, or set IMPORT_REGIONS to {"name": [west, south, east, north]}.'
         )
     selected_imports = [item for item in imports if region in (None, item.region)]
     if not selected_imports:
