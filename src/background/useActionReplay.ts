@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 
 import {useAppDependencies} from '@/hooks/useAppDependencies';
-import {useIsConnected} from '@/hooks/useIsConnected';
 import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useSession} from '@/hooks/useSession';
 import {useToast} from '@/hooks/useToast';
 import {pendingActionsAtom} from '@/offline/actionAtoms';
@@ -10,7 +10,7 @@ import {pendingActionsAtom} from '@/offline/actionAtoms';
 /** Replays the queue at launch, on reconnect, on foreground and on sign-in. */
 export function useActionReplay(): void {
   const {replayWorker, store} = useAppDependencies();
-  const isConnected = useIsConnected();
+  const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const {userId, isExpired} = useSession();
   const showToast = useToast();
@@ -21,10 +21,10 @@ export function useActionReplay(): void {
   }, [replayWorker]);
 
   useEffect(() => {
-    if (userId !== null && isConnected && isForeground) {
+    if (userId !== null && isOnline && isForeground) {
       replayWorker.replayPendingActions();
     }
-  }, [replayWorker, userId, isConnected, isForeground]);
+  }, [replayWorker, userId, isOnline, isForeground]);
 
   useEffect(() => {
     if (isExpired && store.get(pendingActionsAtom).length > 0) {

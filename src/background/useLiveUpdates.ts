@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 
 import {queryKeys} from '@/hooks/queryKeys';
 import {useAppDependencies} from '@/hooks/useAppDependencies';
-import {useIsConnected} from '@/hooks/useIsConnected';
 import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useSession} from '@/hooks/useSession';
 
 import {createRefreshBatcher} from './createRefreshBatcher';
@@ -11,12 +11,12 @@ import {createRefreshBatcher} from './createRefreshBatcher';
 /** Holds the `/events` socket in the foreground and refetches what it reports. */
 export function useLiveUpdates(): void {
   const {eventsClient, queryClient} = useAppDependencies();
-  const isConnected = useIsConnected();
+  const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const {userId} = useSession();
 
   useEffect(() => {
-    if (!isConnected || !isForeground) {
+    if (!isOnline || !isForeground) {
       return;
     }
     const batcher = createRefreshBatcher(queryClient);
@@ -37,5 +37,5 @@ export function useLiveUpdates(): void {
       unsubscribe();
       batcher.cancel();
     };
-  }, [eventsClient, queryClient, isConnected, isForeground, userId]);
+  }, [eventsClient, queryClient, isOnline, isForeground, userId]);
 }

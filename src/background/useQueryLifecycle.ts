@@ -6,18 +6,24 @@ import {
 import {useEffect} from 'react';
 
 import {queryKeys} from '@/hooks/queryKeys';
-import {useIsConnected} from '@/hooks/useIsConnected';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import {useSession} from '@/hooks/useSession';
+import {useServices} from '@/services/ServicesContext';
 
 /** Refetches on reconnect and on foreground, and frees an account's data when it leaves. */
 export function useQueryLifecycle(): void {
   const queryClient = useQueryClient();
-  const isConnected = useIsConnected();
+  const {network} = useServices();
   const isForeground = useIsForeground();
   const {userId} = useSession();
 
-  useEffect(() => onlineManager.setOnline(isConnected), [isConnected]);
+  useEffect(
+    () =>
+      network.watchConnection(isConnected =>
+        onlineManager.setOnline(isConnected),
+      ),
+    [network],
+  );
   useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
   useEffect(
     () => () =>

@@ -1,6 +1,11 @@
-import type {Contribution, RestroomFields} from '@/offline/PendingAction';
+import type {
+  Contribution,
+  PendingAction,
+  RestroomFields,
+} from '@/offline/PendingAction';
+import type {QueueState} from '@/offline/queueState';
 
-import {USER_POSITION} from '../builders';
+import {USER_ID, USER_POSITION, createId, formatTimestamp} from '../builders';
 
 export function buildPinCreation(
   fields: Partial<RestroomFields> = {},
@@ -37,4 +42,26 @@ export function buildNoteCreation(
   text: string,
 ): Contribution {
   return {kind: 'createNote', payload: {restroomId, text}};
+}
+
+export function buildAction(
+  contribution: Contribution,
+  overrides: Partial<Pick<PendingAction, 'userId' | 'createdAt'>> = {},
+): PendingAction {
+  return {
+    ...contribution,
+    id: createId(),
+    userId: USER_ID,
+    createdAt: formatTimestamp(),
+    attempts: 0,
+    ...overrides,
+  };
+}
+
+/** Returns the storage entry of a queue that an earlier launch left behind. */
+export function createStoredQueue({
+  pending = [],
+  failed = [],
+}: Partial<QueueState>): Record<string, string> {
+  return {'actions.v1': JSON.stringify({pending, failed})};
 }
