@@ -6,10 +6,11 @@ from typing import Annotated
 import typer
 import uvicorn
 from fastapi import FastAPI
-from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic import Field, SecretStr, field_validator
 
 from loopin.access_log import AccessLogMiddleware
 from loopin.auth.smtp_mailer import SmtpMailer, SmtpSettings
+from loopin.command_line import load_settings
 from loopin.log_config import LOG_CONFIG, configure_logging
 from loopin.main import create_app
 from loopin.notifications.push import WebSocketPushService
@@ -52,11 +53,7 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1, help="Number of processes.")] = 1,
 ) -> None:
     """Serve the API in production, behind a proxy that terminates TLS."""
-    try:
-        ProductionSettings()
-    except ValidationError as error:
-        raise SystemExit(f"Cannot start: {describe_settings_error(error)}") from None
-
+    load_settings(ProductionSettings)
     configure_logging()
     logger.info("Starting %d workers on %s port %d", workers, host, port)
     uvicorn.run(
@@ -73,12 +70,3 @@ def serve_api(
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
-
-
-def describe_settings_error(error: ValidationError) -> str:
-    """Return one line that names each invalid environment variable, without its value."""
-    problems = []
-    for detail in error.errors():
-        names = [str(name).upper() + ":" for name in detail["loc"]]
-        problems.append(" ".join([*names, detail["msg"].removeprefix("Value error, ")]))
-    return "; ".join(problems)

@@ -41,3 +41,37 @@ async def create_account(
     return Account(
         user.id, user.email, user.display_name, tokens.access_token, tokens.refresh_token
     )
+
+
+async def request_code(client, email):
+    return await client.post("/auth/request-code", json={"email": email})
+
+
+async def verify_code(client, email, code):
+    return await client.post("/auth/verify-code", json={"email": email, "code": code})
+
+
+async def refresh_tokens(client, refresh_token):
+    return await client.post("/auth/refresh", json={"refreshToken": refresh_token})
+
+
+async def sign_out(client, refresh_token):
+    return await client.post("/auth/signout", json={"refreshToken": refresh_token})
+
+
+async def get_me(client, access_token):
+    return await client.get("/me", headers=build_bearer_headers(access_token))
+
+
+async def create_pairing_code(client, account):
+    return (await client.post("/auth/pairing-codes", headers=account.headers)).json()["code"]
+
+
+async def redeem_pairing_code(client, code):
+    body = {"code": code, "name": "Running watch", "platform": "wearos"}
+    return await client.post("/auth/redeem-pairing-code", json=body)
+
+
+async def pair_watch(client, account):
+    """Return the watch's tokens."""
+    return (await redeem_pairing_code(client, await create_pairing_code(client, account))).json()

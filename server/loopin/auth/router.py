@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from loopin.auth import devices, pairing, sign_in
-from loopin.auth.dependencies import CurrentClaims, TokenSecret, LockedUser
+from loopin.auth.dependencies import CurrentClaims, LockedUser, TokenSecret
 from loopin.auth.mailer import MailerDependency
 from loopin.auth.schemas import (
     CodeRequest,

@@ -26,7 +26,7 @@ def encode_access_token(claims: AccessClaims, secret: SecretStr) -> str:
         "sid": str(claims.device_id),
         "exp": get_now() + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(payload, secret.get_secret_value(), algorithm=SIGNING_ALGORITHM)
+    return jwt.encode(payload, _load_key(secret), algorithm=SIGNING_ALGORITHM)
 
 
 def decode_access_token(token: str, secret: SecretStr) -> AccessClaims | None:
@@ -34,7 +34,7 @@ def decode_access_token(token: str, secret: SecretStr) -> AccessClaims | None:
     try:
         payload = jwt.decode(
             token,
-            secret.get_secret_value(),
+            _load_key(secret),
             algorithms=[SIGNING_ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )
@@ -50,3 +50,7 @@ def generate_opaque_token() -> str:
 def hash_opaque_token(token: str) -> bytes:
     # 256 random bits cannot be guessed, so the hash needs neither salt nor stretching.
     return hashlib.sha256(token.encode()).digest()
+
+
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), SIGNING_ALGORITHM)

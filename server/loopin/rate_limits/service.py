@@ -3,11 +3,12 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import BigInteger, delete, func, insert, literal, select
+from sqlalchemy import delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loopin.clock import get_now
 from loopin.errors import ApiException, ErrorCode
+from loopin.locks import acquire_advisory_lock
 from loopin.rate_limits.models import RateLimitEvent
 
 
@@ -32,8 +33,7 @@ async def check_rate_limit(session: AsyncSession, limit: RateLimit, key: str) ->
     The key stays locked until the transaction ends, so the count holds across workers.
     """
     key_hash = _hash_key(limit, key)
-    lock_id = int.from_bytes(key_hash[:8], signed=True)
-    await session.execute(select(func.pg_advisory_xact_lock(literal(lock_id, BigInteger))))
+    await acquire_advisory_lock(session, key_hash.hex())
 
     now = get_now()
     usage = await session.execute(

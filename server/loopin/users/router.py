@@ -8,12 +8,12 @@ from loopin.auth.dependencies import CurrentUser, LockedUser
 from loopin.auth.schemas import WatchList
 from loopin.database import DatabaseSession
 from loopin.errors import ErrorCode, declare_errors
+from loopin.schemas import PathId
 from loopin.users import blocks, service
 from loopin.users.schemas import BlockedUserList, Me, MeUpdate
 
 router = APIRouter(prefix="/me", tags=["users"], responses=declare_errors(ErrorCode.UNAUTHORIZED))
 
-WatchId = Annotated[UUID, Path(alias="id")]
 UserId = Annotated[UUID, Path(alias="userId")]
 
 
@@ -40,7 +40,7 @@ async def list_watches(session: DatabaseSession, user: CurrentUser) -> WatchList
 
 
 @router.delete("/watches/{id}", status_code=204)
-async def unpair_watch(watch_id: WatchId, session: DatabaseSession, user: CurrentUser) -> None:
+async def unpair_watch(watch_id: PathId, session: DatabaseSession, user: CurrentUser) -> None:
     await pairing.revoke_watch(session, user.id, watch_id)
 
 

@@ -21,7 +21,9 @@ function formatDuration(seconds) {
 
 async function readError(response) {
   if (response.status === 429) {
-    const duration = formatDuration(Number(response.headers.get('Retry-After')));
+    const duration = formatDuration(
+      Number(response.headers.get('Retry-After')),
+    );
     return {message: `Too many tries. Wait ${duration}, then try again.`};
   }
   // A proxy's error page is not JSON.
