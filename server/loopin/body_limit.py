@@ -10,7 +10,7 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 class BodyLimitMiddleware:
     """Refuses an oversized body by its Content-Length, or as soon as it streams past the limit.
 
-    Starlette's RequestBodyLimitMiddleware answers in plain text, which clients cannot parse.
+    FastAPI's `max_body_size` answers in plain text instead of an ApiError.
     """
 
     def __init__(self, app: ASGIApp, max_bytes_by_path: Mapping[str, int]) -> None:

@@ -25,6 +25,7 @@ from loopin.main import create_app
 from loopin.models import metadata
 from loopin.settings import DatabaseSettings, Settings
 from tests import accounts
+from tests.callers import Caller
 
 
 @pytest.fixture(scope="session")
@@ -105,3 +106,45 @@ def clock():
     """Stop the wall clock on a whole second. `clock.shift(timedelta)` moves it."""
     with time_machine.travel(datetime.now(UTC).replace(microsecond=0), tick=False) as traveller:
         yield traveller
+
+
+@pytest.fixture
+def guest(client):
+    return Caller(client)
+
+
+@pytest.fixture
+def create_caller(client, settings, create_account):
+    async def create_caller(**options):
+        return Caller(client, await create_account(**options), settings.token_secret)
+
+    return create_caller
+
+
+@pytest.fixture
+def create_callers(create_caller):
+    async def create_callers(count):
+        return [await create_caller() for _ in range(count)]
+
+    return create_callers
+
+
+@pytest.fixture
+async def owner(create_caller):
+    return await create_caller()
+
+
+@pytest.fixture
+async def visitor(create_caller):
+    return await create_caller()
+
+
+@pytest.fixture
+async def moderator(create_caller):
+    return await create_caller(is_moderator=True)
+
+
+@pytest.fixture
+async def restroom_id(owner):
+    """A community restroom at POSITION, which has earned `owner` 10 points."""
+    return await owner.add_restroom()

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    CompoundSelect,
     SQLColumnExpression,
     Uuid,
     any_,
@@ -48,7 +49,7 @@ async def remove_contributions(session: AsyncSession, user: User) -> None:
 
 
 async def _lock_restrooms(session: AsyncSession, user_id: UUID) -> None:
-    restroom_ids = union(
+    restroom_ids: CompoundSelect[UUID | None] = union(
         select(Restroom.id).filter_by(created_by=user_id),
         select(Rating.restroom_id).filter_by(user_id=user_id),
         select(HighFive.restroom_id).filter_by(from_user_id=user_id),

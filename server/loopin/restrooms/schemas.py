@@ -28,12 +28,17 @@ from loopin.schemas import (
 
 MAX_RADIUS_METERS = 50_000
 MAX_NEARBY_COUNT = 500
+MAX_NAME_LENGTH = 80
+MAX_HOURS_LENGTH = 120
+MAX_ACCESS_NOTE_LENGTH = 280
 
 StrictLatitude = Annotated[Latitude, Strict()]
 StrictLongitude = Annotated[Longitude, Strict()]
-Name = Annotated[Annotated[str, Field(max_length=80)] | None, TrimmedOrNull]
-Hours = Annotated[Annotated[str, Field(max_length=120)] | None, TrimmedOrNull]
-AccessNote = Annotated[Annotated[str, Field(max_length=280)] | None, TrimmedOrNull]
+Name = Annotated[Annotated[str, Field(max_length=MAX_NAME_LENGTH)] | None, TrimmedOrNull]
+Hours = Annotated[Annotated[str, Field(max_length=MAX_HOURS_LENGTH)] | None, TrimmedOrNull]
+AccessNote = Annotated[
+    Annotated[str, Field(max_length=MAX_ACCESS_NOTE_LENGTH)] | None, TrimmedOrNull
+]
 AttributeName = Literal["wheelchair", "changingTable", "fee"]
 
 
