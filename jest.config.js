@@ -21,6 +21,8 @@ function defineProject(platform) {
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    // name.ios.test.ts and name.android.test.ts run on that platform only.
+    testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.`],
     resolver: '<rootDir>/test/jest/resolver.js',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -18,7 +18,6 @@ export interface DeviceState {
   areNotificationsAllowed: boolean;
   hasMapsApp: boolean;
   watchStatus: WatchLinkStatus;
-  appearance: 'system' | 'light' | 'dark';
   lastOpenedLink: string | null;
   notifications: LocalNotification[];
   /** What the simulated watch received for its pairing code. */
@@ -36,7 +35,6 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   areNotificationsAllowed: true,
   hasMapsApp: true,
   watchStatus: 'ready',
-  appearance: 'system',
   lastOpenedLink: null,
   notifications: [],
   watchTokens: null,

@@ -18,7 +18,6 @@ const WATCH_STATUS_LABELS = {
   appNotInstalled: 'App not installed',
   noWatch: 'None',
 };
-const APPEARANCE_LABELS = {system: 'System', light: 'Light', dark: 'Dark'};
 
 function sendSampleHighFive() {
   sendFakePush({
@@ -79,12 +78,6 @@ export function ControlPanel({onRestart}: {onRestart: () => void}) {
           value={state.watchStatus}
           optionLabels={WATCH_STATUS_LABELS}
           onChange={watchStatus => updateDeviceState({watchStatus})}
-        />
-        <SelectField
-          label="Appearance"
-          value={state.appearance}
-          optionLabels={APPEARANCE_LABELS}
-          onChange={appearance => updateDeviceState({appearance})}
         />
       </section>
       <section>

@@ -1,12 +1,11 @@
-import {Provider, useAtomValue} from 'jotai';
+import {Provider} from 'jotai';
 import {useState} from 'react';
 import {createRoot} from 'react-dom/client';
 
-import {deviceStateAtom, deviceStore} from '../deviceStore';
+import {deviceStore} from '../deviceStore';
 import {ControlPanel} from './ControlPanel';
 
 function Workbench() {
-  const {appearance} = useAtomValue(deviceStateAtom);
   const [launchCount, setLaunchCount] = useState(0);
   return (
     <main className="workbench">
@@ -16,9 +15,6 @@ function Workbench() {
         className="phone"
         title="Loopin"
         src={launchCount === 0 ? location.pathname : '/'}
-        style={{
-          colorScheme: appearance === 'system' ? 'light dark' : appearance,
-        }}
       />
       <ControlPanel onRestart={() => setLaunchCount(count => count + 1)} />
     </main>

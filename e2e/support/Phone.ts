@@ -52,7 +52,6 @@ export class Phone {
 
   /** Keeps the phone's storage and settings, and loses everything in memory. */
   async restart(path = '/'): Promise<void> {
-    await this.page.goto('about:blank');
     await this.page.goto(path);
     await this.page.locator('#root > *').first().waitFor({state: 'attached'});
   }
