@@ -14,14 +14,14 @@ export interface AppBarProps {
   /** Forms close; other screens go back. */
   leadingAction?: 'back' | 'close';
   trailing?: ReactNode;
-  isOnPrimary?: boolean;
+  isOnHero?: boolean;
 }
 
 export function AppBar({
   title,
   leadingAction = 'back',
   trailing,
-  isOnPrimary = false,
+  isOnHero = false,
 }: AppBarProps) {
   const navigation = useNavigation();
   return (
@@ -29,7 +29,7 @@ export function AppBar({
       <IconButton
         icon={leadingAction === 'back' ? ArrowLeft : X}
         label={leadingAction === 'back' ? 'Back' : 'Close'}
-        color={isOnPrimary ? 'on-primary' : 'text-primary'}
+        color={isOnHero ? 'on-hero' : 'text-primary'}
         onPress={() => navigation.goBack()}
       />
       <Text
@@ -37,7 +37,7 @@ export function AppBar({
         numberOfLines={1}
         className={mergeClasses(
           'flex-1 pr-2 font-semibold text-section',
-          isOnPrimary && 'text-on-primary',
+          isOnHero && 'text-on-hero',
         )}>
         {title}
       </Text>

@@ -1,16 +1,12 @@
 import type {ComponentType} from 'react';
 import {View} from 'react-native';
+import type {SvgProps} from 'react-native-svg';
 
 import type {ColorToken} from '@/theme/colors';
 import {useTheme} from '@/theme/useTheme';
 
 /** A Lucide icon, or an SVG file drawn in `currentColor`. */
-export type IconSource = ComponentType<{
-  width?: number;
-  height?: number;
-  color?: string;
-  fill?: string;
-}>;
+export type IconSource = ComponentType<SvgProps>;
 
 interface IconProps {
   source: IconSource;

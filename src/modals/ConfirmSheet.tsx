@@ -37,7 +37,9 @@ export function ConfirmSheet({
       <SheetHeader title={title} description={description} onClose={onClose} />
       <View className="gap-2 px-5">
         {children}
-        {errorMessage && <Notice isAlert tone="danger" message={errorMessage} />}
+        {errorMessage && (
+          <Notice isAlert tone="danger" message={errorMessage} />
+        )}
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}

@@ -1,4 +1,7 @@
-import BottomSheet, {type BottomSheetBackgroundProps, BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
 import {type ReactNode, useEffect, useRef, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';

@@ -14,7 +14,9 @@ export function SheetHeader({title, description, onClose}: SheetHeaderProps) {
   return (
     <View className="pb-4 pl-5 pr-2">
       <View className="flex-row">
-        <Text role="heading" className="flex-1 pb-1 pt-2.5 font-bold text-title">
+        <Text
+          role="heading"
+          className="flex-1 pb-1 pt-2.5 font-bold text-title">
           {title}
         </Text>
         <IconButton

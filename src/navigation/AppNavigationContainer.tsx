@@ -1,7 +1,7 @@
 import {
+  DefaultTheme,
   type InitialState,
   NavigationContainer,
-  DefaultTheme,
 } from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StatusBar} from 'react-native';

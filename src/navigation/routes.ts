@@ -1,7 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Rank} from '@/api/generated';
-import type {Coordinates} from '@/services/LocationService';
 
 /** Opens a form on the contents of an action in "Not sent". */
 interface FailedActionParams {
@@ -12,10 +11,8 @@ export type RootStackParamList = {
   Map: {selectedRestroomId?: string} | undefined;
   Track: undefined;
   RestroomDetail: {restroomId: string};
-  /** Edits `restroomId`; without it, adds a pin, with `mapCenter` in view if there is no fix. */
-  RestroomForm:
-    | ({restroomId?: string; mapCenter?: Coordinates} & FailedActionParams)
-    | undefined;
+  /** Edits `restroomId`; without it, adds a pin. */
+  RestroomForm: ({restroomId?: string} & FailedActionParams) | undefined;
   NoteForm: {restroomId: string} & FailedActionParams;
   StoryForm: ({restroomId?: string} & FailedActionParams) | undefined;
   SignIn: undefined;

@@ -1,0 +1,39 @@
+import {screen} from '@testing-library/react-native';
+
+import {USER_ID, buildRestroom} from '@test/builders';
+import {pressButton} from '@test/controls';
+import {expectAccessibleControls} from '@test/expectAccessibleControls';
+import {renderApp} from '@test/renderApp';
+
+function renderMyRestrooms(options = {}) {
+  return renderApp({
+    isSignedIn: true,
+    restrooms: [buildRestroom({name: 'Trailhead', createdBy: USER_ID})],
+    route: {name: 'MyRestrooms'},
+    ...options,
+  });
+}
+
+it('deletes a pin after a confirmation', async () => {
+  await renderMyRestrooms();
+
+  await pressButton('Delete Trailhead');
+  await pressButton('Delete pin');
+
+  expect(await screen.findByText('No pins yet')).toBeOnTheScreen();
+});
+
+it('does not claim that there are no pins while offline', async () => {
+  await renderMyRestrooms({isOnline: false});
+
+  expect(
+    await screen.findByText('We couldn’t load your pins'),
+  ).toBeOnTheScreen();
+});
+
+it('labels every control', async () => {
+  await renderMyRestrooms();
+  await screen.findByText('Trailhead');
+
+  expectAccessibleControls();
+});

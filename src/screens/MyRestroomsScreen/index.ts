@@ -1,0 +1,1 @@
+export {MyRestroomsScreen} from './MyRestroomsScreen';

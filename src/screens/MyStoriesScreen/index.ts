@@ -1,0 +1,1 @@
+export {MyStoriesScreen} from './MyStoriesScreen';

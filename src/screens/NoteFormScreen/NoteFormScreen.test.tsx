@@ -1,0 +1,68 @@
+import {screen} from '@testing-library/react-native';
+
+import {buildRestroom} from '@test/builders';
+import {fillField, pressButton} from '@test/controls';
+import {expectAccessibleControls} from '@test/expectAccessibleControls';
+import {renderApp} from '@test/renderApp';
+
+async function renderForm(text) {
+  const restroom = buildRestroom();
+  const params = {restroomId: restroom.id};
+  const app = await renderApp({
+    isSignedIn: true,
+    restrooms: [restroom],
+    route: [
+      {name: 'RestroomDetail', params},
+      {name: 'NoteForm', params},
+    ],
+  });
+  await fillField('Your note', text);
+  return app;
+}
+
+it('returns to the detail with the new note', async () => {
+  await renderForm('Bring paper.');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Bring paper.')).toBeOnTheScreen();
+});
+
+it('counts an emoji as one character', async () => {
+  await renderForm('🚻🚻');
+
+  expect(screen.getByText('2/500')).toBeOnTheScreen();
+});
+
+it('refuses a blank note', async () => {
+  await renderForm('   ');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Write something first.')).toBeOnTheScreen();
+});
+
+it('keeps the text and offers Retry after a server error', async () => {
+  const {server} = await renderForm('Bring paper.');
+  server.fail('createNote');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Bring paper.')).toBeOnTheScreen();
+});
+
+it('shows the reason for a refusal', async () => {
+  const {server} = await renderForm('Bring paper.');
+  server.fail('createNote', {status: 429, code: 'rate_limited'});
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/reached the limit/)).toBeOnTheScreen();
+});
+
+it('labels every control', async () => {
+  await renderForm('Bring paper.');
+
+  expectAccessibleControls();
+});

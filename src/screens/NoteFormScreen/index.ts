@@ -1,0 +1,1 @@
+export {NoteFormScreen} from './NoteFormScreen';

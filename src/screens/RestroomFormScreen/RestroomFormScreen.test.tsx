@@ -1,0 +1,190 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {
+  USER_ID,
+  USER_POSITION,
+  buildRestroom,
+  buildRestroomDetail,
+  positionAt,
+} from '@test/builders';
+import {fillField, pressButton, pressControl} from '@test/controls';
+import {expectAccessibleControls} from '@test/expectAccessibleControls';
+import {FakeApiError} from '@test/fakeServer';
+import {renderApp} from '@test/renderApp';
+
+const NAME_LABEL = 'Name (optional)';
+
+async function renderForm(options = {}) {
+  const app = await renderApp({
+    isSignedIn: true,
+    route: {name: 'RestroomForm'},
+    ...options,
+  });
+  await screen.findByLabelText(NAME_LABEL);
+  return app;
+}
+
+async function getSavedBody(server, operationId = 'createRestroom') {
+  await waitFor(() => expect(screen.queryByLabelText(NAME_LABEL)).toBeNull());
+  return server.getRequests(operationId).at(-1).body;
+}
+
+async function saveBesideDuplicate(existingRestroom) {
+  const {server} = await renderForm({restrooms: [existingRestroom]});
+  server.override('createRestroom', (request, next) => {
+    if (!request.body.allowDuplicate) {
+      throw new FakeApiError(409, 'duplicate_restroom', {existingRestroom});
+    }
+    return next();
+  });
+  await pressButton('Save');
+  return server;
+}
+
+it('saves every field at the current location', async () => {
+  const {server} = await renderForm();
+
+  await fillField(NAME_LABEL, '  Trailhead  ');
+  for (const option of [
+    'Type: Portable',
+    'Fee: Free',
+    'Wheelchair access: Yes',
+    'Changing table: No',
+    '24 hours',
+    'Who can use it: Key needed',
+  ]) {
+    await pressControl('radio', option);
+  }
+  await fillField('Access note (optional)', 'Ask the ranger.');
+  await pressButton('Save');
+
+  expect(await getSavedBody(server)).toMatchObject({
+    ...USER_POSITION,
+    name: 'Trailhead',
+    type: 'portable',
+    fee: 'free',
+    wheelchair: 'yes',
+    changingTable: 'no',
+    hours: '24 hours',
+    accessRestriction: 'key',
+    accessNote: 'Ask the ranger.',
+  });
+});
+
+it('moves the pin to a tap on the map', async () => {
+  const {server} = await renderForm();
+
+  fireEvent(screen.getByTestId('map'), 'press', positionAt(40));
+  await pressButton('Save');
+
+  expect(await getSavedBody(server)).toMatchObject(positionAt(40));
+});
+
+it('places the pin at a fix that arrives after the form opens', async () => {
+  const {server, services} = await renderForm({location: 'pending'});
+
+  act(() => services.location.emitFix(positionAt(70)));
+  await pressButton('Save');
+
+  expect(await getSavedBody(server)).toMatchObject(positionAt(70));
+});
+
+it('requires manual placement when location is denied', async () => {
+  await renderForm({location: 'denied'});
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Place the pin on the map first.'),
+  ).toBeOnTheScreen();
+});
+
+it('zooms in on taps until one is precise enough to place the pin', async () => {
+  await renderForm({location: 'denied'});
+
+  while (screen.queryByText('Tap to zoom in')) {
+    fireEvent(screen.getByTestId('map'), 'press', USER_POSITION);
+  }
+
+  expect(screen.getByText('Tap the map to place the pin')).toBeOnTheScreen();
+});
+
+it('refuses a name of 81 characters beside the field', async () => {
+  await renderForm();
+
+  await fillField(NAME_LABEL, 'a'.repeat(81));
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Keep it to 80 characters.'),
+  ).toBeOnTheScreen();
+});
+
+it('saves a duplicate on "Add anyway"', async () => {
+  const server = await saveBesideDuplicate(buildRestroom());
+
+  await pressButton('Add anyway');
+
+  expect(await getSavedBody(server)).toMatchObject({allowDuplicate: true});
+});
+
+it('verifies the other pin on "Verify existing"', async () => {
+  const existingRestroom = buildRestroom();
+  const server = await saveBesideDuplicate(existingRestroom);
+
+  await pressButton('Verify existing');
+
+  await waitFor(() =>
+    expect(server.getRequests('verifyRestroom')).toMatchObject([
+      {path: {id: existingRestroom.id}, body: {outcome: 'present'}},
+    ]),
+  );
+});
+
+it('keeps the typed text when the user declines to discard it', async () => {
+  await renderForm();
+  await fillField(NAME_LABEL, 'Trailhead');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByDisplayValue('Trailhead')).toBeOnTheScreen();
+});
+
+it('closes when the user confirms the discard', async () => {
+  await renderForm();
+  await fillField(NAME_LABEL, 'Trailhead');
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(
+    await screen.findByRole('button', {name: /^Go Now/}),
+  ).toBeOnTheScreen();
+});
+
+it('sends only the changed fields of an edit', async () => {
+  const restroom = buildRestroomDetail({
+    name: 'Old name',
+    createdBy: USER_ID,
+    fee: 'free',
+    visitorReportedAttributes: ['fee'],
+  });
+  const {server} = await renderForm({
+    restrooms: [restroom],
+    route: {name: 'RestroomForm', params: {restroomId: restroom.id}},
+  });
+
+  await fillField(NAME_LABEL, 'New name');
+  await pressButton('Save');
+
+  expect(await getSavedBody(server, 'updateRestroom')).toEqual({
+    name: 'New name',
+  });
+});
+
+it('labels every control', async () => {
+  await renderForm();
+
+  expectAccessibleControls();
+});

@@ -1,0 +1,109 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import type {UseFormReturn} from 'react-hook-form';
+
+import type {Restroom} from '@/api/generated';
+import type {KnownRestroom} from '@/domain/KnownRestroom';
+import {useAppDependencies} from '@/hooks/useAppDependencies';
+import {type DiscardGuard, useDiscardGuard} from '@/hooks/useDiscardGuard';
+import {
+  type SubmissionStatus,
+  useFormSubmission,
+} from '@/hooks/useFormSubmission';
+import {useSendAction} from '@/hooks/useSendAction';
+import {useSession} from '@/hooks/useSession';
+import type {Contribution} from '@/offline/PendingAction';
+
+import {
+  type RestroomFormValues,
+  convertToFields,
+  selectChangedFields,
+} from '../restroomFormValues';
+
+interface RestroomSaving {
+  submission: SubmissionStatus;
+  guard: DiscardGuard;
+  /** The pin that the server found too close to the new one. */
+  duplicate: Restroom | null;
+  saveRestroom(values: RestroomFormValues): Promise<void>;
+  addAnyway(): void;
+  chooseExisting(existing: Restroom): void;
+  dismissDuplicate(): void;
+}
+
+export function useSaveRestroom(
+  form: UseFormReturn<RestroomFormValues>,
+  savedRestroom: KnownRestroom | undefined,
+  failedActionId: string | undefined,
+): RestroomSaving {
+  const navigation = useNavigation();
+  const {userId} = useSession();
+  const {actionQueue} = useAppDependencies();
+  const sendAction = useSendAction();
+  const submission = useFormSubmission(failedActionId);
+  const guard = useDiscardGuard(form.formState.isDirty, submission.discard);
+  const [duplicate, setDuplicate] = useState<Restroom | null>(null);
+
+  function createContribution(
+    values: RestroomFormValues,
+    allowDuplicate: boolean,
+  ): Contribution {
+    const fields = convertToFields(values);
+    return savedRestroom
+      ? {
+          kind: 'updateRestroom',
+          payload: {
+            restroomId: savedRestroom.id,
+            fields: selectChangedFields(fields, savedRestroom),
+          },
+        }
+      : {kind: 'createRestroom', payload: {fields, allowDuplicate}};
+  }
+
+  function submitValues(values: RestroomFormValues, allowDuplicate: boolean) {
+    return submission.submit(createContribution(values, allowDuplicate), {
+      onAccepted: recordId =>
+        guard.leaveForm(() =>
+          navigation.navigate(
+            'Map',
+            {selectedRestroomId: savedRestroom?.id ?? recordId},
+            {pop: true},
+          ),
+        ),
+      onRefused: ({existingRestroom}) => {
+        setDuplicate(existingRestroom ?? null);
+        return Boolean(existingRestroom);
+      },
+    });
+  }
+
+  return {
+    submission,
+    guard,
+    duplicate,
+    saveRestroom: values => submitValues(values, false),
+    dismissDuplicate: () => setDuplicate(null),
+    addAnyway: () => {
+      setDuplicate(null);
+      submitValues(form.getValues(), true);
+    },
+    chooseExisting: ({id: restroomId, createdBy}) => {
+      setDuplicate(null);
+      submission.discard();
+      if (failedActionId !== undefined) {
+        actionQueue.mergeFailedRestroom(failedActionId, restroomId);
+      }
+      if (createdBy !== userId) {
+        sendAction({
+          kind: 'verifyRestroom',
+          payload: {restroomId, outcome: 'present'},
+        });
+      }
+      guard.leaveForm(() =>
+        navigation.dispatch(
+          StackActions.replace('RestroomDetail', {restroomId}),
+        ),
+      );
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export {RestroomFormScreen} from './RestroomFormScreen';

@@ -1,0 +1,1 @@
+export {StoryFormScreen} from './StoryFormScreen';
