@@ -36,8 +36,7 @@ export class Phone {
     path = '/',
     ...state
   }: LaunchOptions = {}): Promise<void> {
-    // Any document of the origin gives access to its localStorage.
-    await this.page.goto('/preview/icons/ic_app.svg');
+    await this.quitApp();
     await this.updateState(state);
     if (user !== undefined) {
       const {tokens, client: _client, ...me} = user;
@@ -47,13 +46,13 @@ export class Phone {
         ...addKeyPrefix(SECURE_STORAGE_PREFIX, session.secureStorage),
       });
     }
-    await this.restart(path);
+    await this.openApp(path);
   }
 
   /** Keeps the phone's storage and settings, and loses everything in memory. */
   async restart(path = '/'): Promise<void> {
-    await this.page.goto(path);
-    await this.page.locator('#root > *').first().waitFor({state: 'attached'});
+    await this.quitApp();
+    await this.openApp(path);
   }
 
   async getState(): Promise<DeviceState> {
@@ -83,6 +82,16 @@ export class Phone {
 
   async getLastOpenedLink(): Promise<string | null> {
     return (await this.getState()).lastOpenedLink;
+  }
+
+  /** Leaves for another document of the origin, which shares its localStorage. */
+  private async quitApp(): Promise<void> {
+    await this.page.goto('/preview/icons/ic_app.svg');
+  }
+
+  private async openApp(path: string): Promise<void> {
+    await this.page.goto(path);
+    await this.page.locator('#root > *').first().waitFor({state: 'attached'});
   }
 
   private async writeStorage(items: Record<string, string>): Promise<void> {
