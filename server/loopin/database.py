@@ -1,3 +1,4 @@
+import logging
 from collections.abc import AsyncIterator
 from datetime import datetime
 from enum import StrEnum
@@ -16,6 +17,8 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase
 
 from loopin.errors import ApiException, ErrorCode
+
+logger = logging.getLogger(__name__)
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
@@ -95,6 +98,7 @@ async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
             await session.commit()
     except Exception as error:
         if is_database_unavailable(error):
+            logger.warning("Database is unavailable: %s", type(error).__name__)
             raise ApiException(
                 ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable", retry_after_seconds=5
             ) from error
