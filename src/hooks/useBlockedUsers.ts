@@ -8,7 +8,15 @@ export function useBlockedUsers(): PagedList<Author> {
   const {userId, isSignedIn} = useSession();
   return usePagedList({
     queryKey: queryKeys.blockedUsers(userId),
-    fetchPage: request => listBlockedUsers(request),
+    // The server returns the whole list at once.
+    fetchPage: async ({client, signal}) => {
+      const {data} = await listBlockedUsers({
+        client,
+        signal,
+        throwOnError: true,
+      });
+      return {data: {...data, nextCursor: null}};
+    },
     isEnabled: isSignedIn,
   });
 }
