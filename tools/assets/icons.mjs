@@ -1,6 +1,8 @@
 import {ANDROID_RESOURCES, rasterizeSvg, readText, writePng} from './files.mjs';
 
 const IOS_ASSETS = 'ios/Loopin/Images.xcassets';
+const WATCHOS_ASSETS = 'ios/LoopinWatch/Assets.xcassets';
+const WEAR_RESOURCES = 'android/wear/src/main/res';
 const ARTWORK_SIZE = 96;
 const ANDROID_SCALES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
 
@@ -24,10 +26,12 @@ function createSilhouette(iconSvg, margin) {
 async function writeIosIcons(iconSvg) {
   // iOS rounds the corners itself, and the App Store refuses an alpha channel.
   const squareSvg = iconSvg.replace(/ rx="\d+"/, '');
-  await writePng(
-    rasterizeIcon(squareSvg, 1024).removeAlpha(),
-    `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`,
-  );
+  for (const assetCatalog of [IOS_ASSETS, WATCHOS_ASSETS]) {
+    await writePng(
+      rasterizeIcon(squareSvg, 1024).removeAlpha(),
+      `${assetCatalog}/AppIcon.appiconset/AppIcon.png`,
+    );
+  }
   for (const scale of [2, 3]) {
     await writePng(
       rasterizeSvg(iconSvg, scale),
@@ -40,6 +44,10 @@ async function writeAndroidIcons(iconSvg) {
   // A launcher shows the middle 72 dp of an adaptive icon's 108.
   const foregroundSvg = createSilhouette(iconSvg, ARTWORK_SIZE / 4);
   const notificationSvg = createSilhouette(iconSvg, -10);
+  await writePng(
+    rasterizeIcon(foregroundSvg, 108 * ANDROID_SCALES.xhdpi),
+    `${WEAR_RESOURCES}/mipmap-xhdpi/ic_launcher_foreground.png`,
+  );
   for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
     await writePng(
       rasterizeIcon(iconSvg, 48 * scale),
