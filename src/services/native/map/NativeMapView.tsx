@@ -1,0 +1,109 @@
+import {Fragment, useImperativeHandle, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import MapView from 'react-native-maps';
+
+import type {Size} from '@/domain/mercator';
+
+import type {MapCamera, MapViewProps} from '../../MapView';
+import {CircleShape, LineShape} from './MapShapes';
+import {NativeMarker} from './NativeMarker';
+import {TileLayers} from './TileLayers';
+import {toCoordinates} from './latLng';
+import {mapEngine} from './mapEngines';
+
+export function NativeMapView({
+  ref,
+  initialCamera,
+  colorScheme,
+  isInteractive,
+  markers,
+  circles = [],
+  lines = [],
+  onCameraChange,
+  onPan,
+  onPress,
+  onMarkerPress,
+}: MapViewProps) {
+  const mapRef = useRef<MapView>(null);
+  const isReadyRef = useRef(false);
+  const pendingCameraRef = useRef<MapCamera>(null);
+  const [firstCamera] = useState(initialCamera);
+  const [size, setSize] = useState<Size>();
+
+  // The native map drops a camera move that arrives before it is ready.
+  function moveCamera(camera: MapCamera, isAnimated: boolean): void {
+    if (isReadyRef.current && mapRef.current && size) {
+      mapEngine.moveCamera(mapRef.current, camera, size, isAnimated);
+    } else {
+      pendingCameraRef.current = camera;
+    }
+  }
+
+  function handleMapReady(): void {
+    const pendingCamera = pendingCameraRef.current;
+    pendingCameraRef.current = null;
+    isReadyRef.current = true;
+    if (pendingCamera) {
+      moveCamera(pendingCamera, false);
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: (camera, {isAnimated}) => moveCamera(camera, isAnimated),
+  }));
+
+  return (
+    <View
+      testID="map"
+      style={StyleSheet.absoluteFill}
+      pointerEvents={isInteractive ? 'auto' : 'none'}
+      onLayout={({nativeEvent: {layout}}) => {
+        if (layout.width > 0) {
+          setSize(layout);
+        }
+      }}>
+      {size && (
+        <MapView
+          {...mapEngine.getInitialProps(firstCamera, size)}
+          ref={mapRef}
+          style={StyleSheet.absoluteFill}
+          userInterfaceStyle={colorScheme}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          toolbarEnabled={false}
+          moveOnMarkerPress={false}
+          showsPointsOfInterests={false}
+          onMapReady={handleMapReady}
+          onRegionChangeComplete={region =>
+            onCameraChange?.(mapEngine.convertRegionToCamera(region, size))
+          }
+          onPanDrag={() => onPan?.()}
+          onMarkerPress={({nativeEvent}) => onMarkerPress?.(nativeEvent.id)}
+          onPress={({nativeEvent}) => {
+            // A marker's press bubbles up to the map.
+            if (nativeEvent.action !== 'marker-press') {
+              onPress?.(toCoordinates(nativeEvent.coordinate));
+            }
+          }}>
+          {/* New tiles would cover MapKit's older overlays, so all remount together. */}
+          <Fragment key={colorScheme}>
+            <TileLayers colorScheme={colorScheme} />
+            {circles.map(circle => (
+              <CircleShape key={circle.id} circle={circle} />
+            ))}
+            {lines.map(line => (
+              <LineShape key={line.id} line={line} />
+            ))}
+            {markers.map(marker => (
+              <NativeMarker
+                key={marker.id}
+                marker={marker}
+                colorScheme={colorScheme}
+              />
+            ))}
+          </Fragment>
+        </MapView>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import {createMMKV} from 'react-native-mmkv';
+
+import type {KeyValueStorage} from '../Storage';
+
+export function createStorage(): KeyValueStorage {
+  const mmkv = createMMKV();
+  return {
+    getItem: key => mmkv.getString(key) ?? null,
+    setItem: (key, value) => mmkv.set(key, value),
+    removeItem: key => mmkv.remove(key),
+  };
+}
