@@ -118,7 +118,7 @@ async def _prepare_database(database_url: str, *, should_seed: bool) -> None:
     engine = create_engine(database_url)
     try:
         if should_seed:
-            await seed_database_once(engine)
+            await seed_database_once(engine, database_url)
         await renew_schedules(engine)
     finally:
         await engine.dispose()

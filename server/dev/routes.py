@@ -71,7 +71,7 @@ async def reset_database(request: Request, body: DevReset | None = None) -> None
             await import_sample_restrooms(engine)
         case DevReset(seed="sample"):
             if not await restore_snapshot(engine):
-                await seed_database_once(engine)
+                await seed_database_once(engine, request.app.state.settings.database_url)
                 await save_snapshot(engine)
 
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 from random import Random
 from uuid import UUID
 
+import time_machine
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,6 +12,7 @@ from dev.sample_reports import add_flagged_content, add_unreliable_pins
 from dev.sample_timeline import Timeline
 from dev.sample_users import SAMPLE_USERS, SampleUser
 from loopin.clock import get_now
+from loopin.database import create_engine, create_session_factory
 from loopin.restrooms.enums import RestroomSource
 from loopin.restrooms.models import Restroom
 from loopin.users.display_names import set_display_name
@@ -23,9 +25,21 @@ ROUTINE_PERIOD_DAYS = 180
 VISITED_RESTROOM_COUNT = 12
 
 
-async def create_sample_activity(session: AsyncSession) -> None:
+async def create_sample_activity(database_url: str) -> None:
     """Create the sample users and their contributions. The imported restrooms must exist."""
-    users = {sample: await _create_user(session, sample) for sample in SAMPLE_USERS}
+    # SQLAlchemy discards prepared statements that predate their connection, so the replay needs
+    # a new connection, opened at the earliest sample time.
+    engine = create_engine(database_url)
+    try:
+        async with create_session_factory(engine).begin() as session:
+            with time_machine.travel(get_now() - ACCOUNT_AGE):
+                users = {sample: await _create_user(session, sample) for sample in SAMPLE_USERS}
+            await _create_contributions(session, users)
+    finally:
+        await engine.dispose()
+
+
+async def _create_contributions(session: AsyncSession, users: dict[SampleUser, User]) -> None:
     restroom_ids = await session.scalars(
         select(Restroom.id)
         .where(Restroom.source == RestroomSource.OSM)
@@ -44,7 +58,6 @@ async def create_sample_activity(session: AsyncSession) -> None:
 
 async def _create_user(session: AsyncSession, sample: SampleUser) -> User:
     user = await get_or_create_user(session, sample.email)
-    user.created_at = get_now() - ACCOUNT_AGE
     user.is_moderator = sample.is_moderator
     # Off during the replay, which would otherwise send months of notifications.
     user.push_enabled = False

@@ -18,7 +18,7 @@ KAI = SampleUser("kai@example.com", "courier_kai", routine_visit_count=184)
 WILMA = SampleUser("wilma@example.com", "wheels_wilma", routine_visit_count=12)
 MIA = SampleUser("mia@example.com", "marathon_mia", routine_visit_count=8)
 VIC = SampleUser("vic@example.com", "vanlife_vic", routine_visit_count=2)
-RIKU = SampleUser("riku@example.com", "riku_on_a_bike", routine_visit_count=4)
+RIKU = SampleUser("riku@example.com", "riku_on_a_bike", routine_visit_count=3)
 SPAMMER = SampleUser("fixit@example.com", "fixit_deals")
 PRANKSTER = SampleUser("pete@example.com", "prank_pete")
 

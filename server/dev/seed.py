@@ -4,7 +4,6 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from dev.sample_activity import create_sample_activity
-from loopin.database import create_session_factory
 from loopin.hours.renewal import renew_schedules
 from loopin.imports.service import import_osm_file
 from loopin.models import metadata
@@ -17,16 +16,14 @@ async def import_sample_restrooms(engine: AsyncEngine) -> None:
     await import_osm_file(engine, HELSINKI_EXTRACT_PATH)
 
 
-async def seed_database_once(engine: AsyncEngine) -> None:
+async def seed_database_once(engine: AsyncEngine, database_url: str) -> None:
     """Add the sample data unless a user exists. An interrupted run starts over next time."""
-    session_factory = create_session_factory(engine)
-    async with session_factory() as session:
-        if await session.scalar(select(exists(User.id))):
+    async with engine.connect() as connection:
+        if await connection.scalar(select(exists(User.id))):
             return
     print("Creating the sample data…", flush=True)
     await import_sample_restrooms(engine)
-    async with session_factory.begin() as session:
-        await create_sample_activity(session)
+    await create_sample_activity(database_url)
     # Backdated pins have the schedule of the day on which they were added.
     await renew_schedules(engine)
 

@@ -22,6 +22,8 @@ logger = logging.getLogger(__name__)
 PLACEHOLDER_WORDS = ("change", "replace", "secret", "example", "placeholder", "password")
 MIN_DISTINCT_SECRET_CHARACTER_COUNT = 10
 SHUTDOWN_TIMEOUT_SECONDS = 15
+# Uvicorn's default, 5, kills a worker that is still importing on a busy host.
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 30
 
 
 class ProductionSettings(Settings, SmtpSettings):
@@ -68,5 +70,6 @@ def serve_api(
         ws_max_size=MAX_CLIENT_MESSAGE_BYTES,
         # Messages are too short to compress, and each compressor holds memory per socket.
         ws_per_message_deflate=False,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )

@@ -22,8 +22,7 @@
       <form id="email-form" novalidate>
         <h1>What’s your email?</h1>
         <p class="description">
-          We’ll send you a code to sign in or create your account. No password
-          needed.
+          We’ll send you a code to sign in or create your account.
         </p>
         <label for="email-input">Email</label>
         <input

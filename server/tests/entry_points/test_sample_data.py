@@ -11,8 +11,10 @@ from loopin.users.models import User
 PREVIEW_AREA = {"lat": 60.1699, "lng": 24.9440, "radius": 2000}
 
 
-async def test_sample_data_covers_every_rank_and_pin_state(client, engine, session_factory):
-    await seed_database_once(engine)
+async def test_sample_data_covers_every_rank_and_pin_state(
+    client, engine, database_url, session_factory
+):
+    await seed_database_once(engine, database_url)
 
     restrooms = (await client.get("/restrooms", params=PREVIEW_AREA)).json()["items"]
     async with session_factory() as session:
@@ -26,9 +28,9 @@ async def test_sample_data_covers_every_rank_and_pin_state(client, engine, sessi
     assert restrooms[0]["openingSchedule"]["validUntil"] > now
 
 
-async def test_database_with_a_user_is_not_seeded(client, engine, create_account):
+async def test_database_with_a_user_is_not_seeded(client, engine, database_url, create_account):
     await create_account()
 
-    await seed_database_once(engine)
+    await seed_database_once(engine, database_url)
 
     assert (await client.get("/restrooms", params=PREVIEW_AREA)).json()["items"] == []
