@@ -100,11 +100,14 @@ export const RestroomRow = memo(function RestroomRow({
           </View>
           {trip && (
             <View className="max-w-[45%] items-end">
-              <Text className="text-right font-semibold">{trip.distance}</Text>
-              <Text className="text-right text-meta text-text-secondary">
-                {trip.direction.abbreviation}
-                {trip.estimate && ` · ~${trip.estimate.duration}`}
+              <Text className="text-right font-semibold">
+                {trip.distance} {trip.direction.abbreviation}
               </Text>
+              {trip.estimate && (
+                <Text className="text-right text-meta text-text-secondary">
+                  about {trip.estimate.duration}
+                </Text>
+              )}
             </View>
           )}
         </View>

@@ -33,7 +33,7 @@ export function listGoNowWarnings(
     warnings.push('Someone found it locked in the past week.');
   }
   if (restroom.accessRestriction === 'customers') {
-    warnings.push('For customers only. You may need to buy something.');
+    warnings.push('For customers only.');
   }
   if (restroom.accessRestriction === 'key') {
     warnings.push('You’ll need a key or a code to get in.');

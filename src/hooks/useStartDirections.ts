@@ -7,10 +7,10 @@ import {useServices} from '@/services/ServicesContext';
 
 import {useToast} from './useToast';
 
-/** The returned function resolves to whether a maps app opened. */
+/** The returned function tells the user when no maps app answers. */
 export function useStartDirections(): (
   destination: Coordinates,
-) => Promise<boolean> {
+) => Promise<void> {
   const {links} = useServices();
   const travelMode = useAtomValue(travelModeAtom);
   const showToast = useToast();
@@ -23,13 +23,12 @@ export function useStartDirections(): (
     );
     for (const url of urls) {
       if (await links.openUrl(url)) {
-        return true;
+        return;
       }
     }
     showToast(
       'We couldn’t open a maps app. Install one, or follow the map here.',
       'error',
     );
-    return false;
   };
 }

@@ -30,6 +30,8 @@ interface RestroomMapProps extends Omit<
   isInteractive?: boolean;
   /** Lifts the credit above whatever covers the bottom of the map. */
   creditBottom?: number;
+  /** Follows the notice that the bundled streets end. */
+  noStreetsNote?: string;
 }
 
 function MapCaption({text}: {text: string}) {
@@ -49,6 +51,7 @@ export function RestroomMap({
   markers,
   isInteractive = true,
   creditBottom = 8,
+  noStreetsNote,
   onCameraChange,
   ...mapProps
 }: RestroomMapProps) {
@@ -97,7 +100,9 @@ export function RestroomMap({
           />
         )}
         {isOutsideStreets && (
-          <MapCaption text="No street map here. Go Now still works." />
+          <MapCaption
+            text={`No street map here. ${noStreetsNote ?? ''}`.trim()}
+          />
         )}
         <MapCaption text="© OpenStreetMap contributors" />
       </View>

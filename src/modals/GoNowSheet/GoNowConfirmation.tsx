@@ -66,9 +66,8 @@ export function GoNowConfirmation({
   }
 
   async function confirmDestination(): Promise<void> {
-    if (await startDirections(destination)) {
-      onClose();
-    }
+    await startDirections(destination);
+    onClose();
   }
 
   return (

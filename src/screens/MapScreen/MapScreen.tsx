@@ -15,7 +15,6 @@ export function MapScreen() {
   const model = useMapScreen();
   const {actions, fetching, layout, listView, panelState} = model;
   const isListShown = listView.content !== 'map';
-  const isConfirming = model.sheets.confirmation !== null;
 
   return (
     <View className="flex-1 bg-background" onLayout={layout.onScreenLayout}>
@@ -24,6 +23,7 @@ export function MapScreen() {
         size={layout.size}
         highlighted={model.highlighted}
         coveredBottom={model.coveredBottom}
+        isGoNowReady={model.goNowState.kind === 'found'}
         isCovered={isListShown}
         onUserMove={model.mapFocus.releaseFocus}
         onRestroomPress={actions.openRestroom}
@@ -33,7 +33,9 @@ export function MapScreen() {
         style={{height: insets.top}}
       />
       <View
-        className={isConfirming ? 'flex-1 opacity-0' : 'flex-1 opacity-100'}
+        className={
+          model.isMapAboveSheet ? 'flex-1 opacity-0' : 'flex-1 opacity-100'
+        }
         style={passThroughStyle}>
         <MapHeaderSection
           listView={listView}

@@ -14,6 +14,8 @@ import {SHADOWS} from '@/theme/shadows';
 import type {GoNowState} from '../hooks/useGoNowState';
 import {useIsNarrow} from '../hooks/useIsNarrow';
 
+const MAX_SHORT_NAME_LENGTH = 16;
+
 interface GoNowButtonProps {
   state: GoNowState;
   isFloating: boolean;
@@ -38,6 +40,8 @@ export function GoNowButton({state, isFloating, onPress}: GoNowButtonProps) {
     state.kind === 'found' ? state.nearest.restroom : undefined,
   );
   const subject = getSubject(state);
+  const hasRoomForEstimate =
+    !isNarrow && subject.length <= MAX_SHORT_NAME_LENGTH;
   const isEnabled = state.kind === 'found' || state.kind === 'locationNeeded';
   const isBusy = state.kind === 'locating' || state.kind === 'loading';
   const textClass = isEnabled ? 'text-on-primary' : 'text-text-secondary';
@@ -75,7 +79,9 @@ export function GoNowButton({state, isFloating, onPress}: GoNowButtonProps) {
                 textClass,
               )}>
               · {trip.distance}
-              {!isNarrow && trip.estimate && ` · ~${trip.estimate.trip}`}
+              {hasRoomForEstimate &&
+                trip.estimate &&
+                ` · ≈${trip.estimate.trip}`}
             </Text>
           )}
         </View>

@@ -60,7 +60,7 @@ export function NoRestroomMessage({
         : 'No saved restrooms here',
       description: isOnline
         ? 'Loopin isn’t answering, and nothing is saved for this area yet.'
-        : 'You’re offline, and this area wasn’t saved on your phone.',
+        : 'You’re offline, and this area isn’t saved yet.',
       action: {
         label: 'Try again',
         icon: RefreshCw,

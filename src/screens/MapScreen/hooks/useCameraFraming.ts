@@ -9,10 +9,12 @@ import type {HomeCamera} from './useHomeCamera';
 import type {MapFocus} from './useMapFocus';
 import {useSettledPosition} from './useSettledPosition';
 
+/** Close enough that a pin a minute's walk away does not cover the user. */
+const HIGHLIGHT_ZOOM = 16;
 const FOLLOW_DISTANCE_METERS = 25;
 const MAX_ANIMATED_ZOOM_CHANGE = 3;
 /** Leaves room for a selected pin, which stands above its coordinates. */
-const FRAME_PADDING = {top: 72, side: 64, bottom: 48};
+const FRAME_PADDING = {top: 64, side: 72, bottom: 40};
 
 interface CameraFramingOptions {
   homeCamera: HomeCamera;
@@ -50,7 +52,8 @@ export function useCameraFraming({
       left: FRAME_PADDING.side,
       right: FRAME_PADDING.side,
     };
-    const maxZoom = isZoomKept ? camera.zoom : STREET_ZOOM;
+    const defaultZoom = highlighted ? HIGHLIGHT_ZOOM : STREET_ZOOM;
+    const maxZoom = isZoomKept ? camera.zoom : defaultZoom;
     const nextCamera = fitCamera(targets, size, insets, maxZoom);
     const isAnimated =
       Math.abs(nextCamera.zoom - camera.zoom) <= MAX_ANIMATED_ZOOM_CHANGE &&

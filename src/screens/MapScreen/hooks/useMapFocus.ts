@@ -10,7 +10,9 @@ export interface MapFocus {
   subject: 'user' | 'selection' | 'none';
 }
 
-export interface MapFocusControl {
+const USER_FOCUS: MapFocus = {subject: 'user'};
+
+interface MapFocusControl {
   focus: MapFocus;
   selectedRestroom: KnownRestroom | undefined;
   focusUser: () => void;
@@ -23,7 +25,7 @@ export function useMapFocus(): MapFocusControl {
   const navigation = useNavigation<ScreenProps<'Map'>['navigation']>();
   const {params} = useRoute<ScreenProps<'Map'>['route']>();
   const selectedRestroom = useKnownRestroom(params?.selectedRestroomId);
-  const [focus, setFocus] = useState<MapFocus>({subject: 'user'});
+  const [focus, setFocus] = useState(USER_FOCUS);
 
   useEffect(() => {
     if (params?.selectedRestroomId !== undefined) {
@@ -35,17 +37,11 @@ export function useMapFocus(): MapFocusControl {
     navigation.setParams({selectedRestroomId});
   }
 
-  // The selected pin was deleted, or its creation was refused.
-  if (
-    focus.subject === 'selection' &&
-    params?.selectedRestroomId !== undefined &&
-    selectedRestroom === undefined
-  ) {
-    setFocus({subject: 'user'});
-  }
+  // The selected pin may have been deleted, or its creation refused.
+  const isSelectionMissing = focus.subject === 'selection' && !selectedRestroom;
 
   return {
-    focus,
+    focus: isSelectionMissing ? USER_FOCUS : focus,
     selectedRestroom,
     selectRestroom,
     focusUser: () => {

@@ -11,7 +11,7 @@ import {useMapLayout} from './useMapLayout';
 import {useRestroomFetching} from './useRestroomFetching';
 
 /** When a sheet leaves less of the map than this, the camera stays where it is. */
-const MIN_FRAMED_HEIGHT = 160;
+const MIN_FRAMED_HEIGHT = 130;
 
 export type MapScreenModel = ReturnType<typeof useMapScreen>;
 
@@ -68,6 +68,7 @@ export function useMapScreen() {
     highlighted,
     panelState,
     coveredBottom,
+    isMapAboveSheet,
     startGoNow: (): void => {
       mapFocus.focusUser();
       sheets.openSheet();

@@ -22,6 +22,7 @@ interface MapSectionProps {
   size: Size;
   highlighted: KnownRestroom | undefined;
   coveredBottom: number;
+  isGoNowReady: boolean;
   isCovered: boolean;
   onUserMove: () => void;
   onRestroomPress: (restroom: {id: string}) => void;
@@ -32,6 +33,7 @@ export function MapSection({
   size,
   highlighted,
   coveredBottom,
+  isGoNowReady,
   isCovered,
   onUserMove,
   onRestroomPress,
@@ -74,6 +76,7 @@ export function MapSection({
         initialCamera={initialCamera}
         markers={markers}
         creditBottom={coveredBottom + 8}
+        noStreetsNote={isGoNowReady ? 'Go Now still works.' : undefined}
         onCameraChange={setCamera}
         onPan={onUserMove}
         onPress={() => Keyboard.dismiss()}

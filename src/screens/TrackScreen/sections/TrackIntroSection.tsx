@@ -25,7 +25,7 @@ export function TrackIntroSection({onPickFile}: {onPickFile: () => void}) {
         <StateMessage
           illustration={<TrackIllustration />}
           title="Know every stop before you leave"
-          description="See each restroom on your run, ride or drive, and the longest stretch without one. It all works with no signal."
+          description="See each restroom on your run, ride or drive, and the longest stretch without one, even with no signal."
           className="px-0 pb-2 pt-4"
         />
         <Text role="heading" className="font-bold">
