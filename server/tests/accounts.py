@@ -75,3 +75,8 @@ async def redeem_pairing_code(client, code):
 async def pair_watch(client, account):
     """Return the watch's tokens."""
     return (await redeem_pairing_code(client, await create_pairing_code(client, account))).json()
+
+
+async def add_restroom(client, account, lat=60.17, lng=24.94):
+    body = {"type": "permanent", "lat": lat, "lng": lng, "allowDuplicate": True}
+    return (await client.post("/restrooms", json=body, headers=account.headers)).json()["id"]

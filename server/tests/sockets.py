@@ -33,8 +33,3 @@ class EventSocket:
         await self.send_message("subscribe", areas=areas)
         await self.send_message("authenticate", accessToken="")
         assert await self.receive_message() == {"type": "authenticationFailed"}
-
-
-async def add_restroom(client, account, lat=60.17, lng=24.94):
-    body = {"type": "permanent", "lat": lat, "lng": lng, "allowDuplicate": True}
-    return (await client.post("/restrooms", json=body, headers=account.headers)).json()["id"]

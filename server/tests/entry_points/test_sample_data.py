@@ -7,6 +7,7 @@ from loopin.clock import get_now
 from loopin.points.ranks import RANKS, get_rank
 from loopin.schemas import format_timestamp
 from loopin.users.models import User
+from tests.totals import list_inconsistent_totals
 
 PREVIEW_AREA = {"lat": 60.1699, "lng": 24.9440, "radius": 2000}
 
@@ -26,6 +27,7 @@ async def test_sample_data_covers_every_rank_and_pin_state(
     assert {r["type"] for r in gone} == {r["type"] for r in stale} == {"portable", "permanent"}
     assert any((r["lockedUntil"] or "") > now for r in restrooms)
     assert restrooms[0]["openingSchedule"]["validUntil"] > now
+    assert not await list_inconsistent_totals(session_factory)
 
 
 async def test_database_with_a_user_is_not_seeded(client, engine, database_url, create_account):

@@ -5,8 +5,7 @@ from dev.fake_push import FakePushService
 from loopin.notifications.connection import MAX_UNACKNOWLEDGED_COUNT
 from loopin.notifications.models import Notification, NotificationKind
 from loopin.notifications.push import PushMessage, WebSocketPushService
-from tests.accounts import get_me, sign_out
-from tests.sockets import add_restroom
+from tests.accounts import add_restroom, get_me, sign_out
 
 
 @pytest.fixture

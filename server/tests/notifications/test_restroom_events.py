@@ -6,8 +6,9 @@ from websockets import ConnectionClosedError
 
 from loopin.notifications.events import publish_refresh_needed, publish_restroom_change
 from loopin.notifications.schemas import RestroomChange
+from tests.accounts import add_restroom
 from tests.servers import run_server_process
-from tests.sockets import HELSINKI_AREA, EventSocket, add_restroom
+from tests.sockets import HELSINKI_AREA, EventSocket
 
 DEGREES_PER_METER = 1 / 111_195
 

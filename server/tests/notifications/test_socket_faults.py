@@ -12,9 +12,9 @@ from loopin.notifications.events import RestroomEvent
 from loopin.notifications.hub import MAX_BUFFERED_MESSAGE_COUNT, EventHub
 from loopin.notifications.listener import APPLICATION_NAME
 from loopin.notifications.schemas import Area, RefreshNeededMessage, RestroomChange
-from tests.accounts import sign_out
+from tests.accounts import add_restroom, sign_out
 from tests.servers import LOOPBACK, WAIT_TIMEOUT_SECONDS, find_free_port, serve_app
-from tests.sockets import HELSINKI_AREA, EventSocket, add_restroom
+from tests.sockets import HELSINKI_AREA, EventSocket
 
 
 @asynccontextmanager
