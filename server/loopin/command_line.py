@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from pydantic_settings import BaseSettings, SettingsError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from loopin.database import create_engine
+from loopin.database import create_engine, is_database_unavailable
 from loopin.database_setup import DatabaseSetupError, check_database
 from loopin.settings import DatabaseSettings
 
@@ -52,3 +52,9 @@ def run_with_engine(operation: Callable[[AsyncEngine], Awaitable[Result]]) -> Re
         return asyncio.run(run_operation())
     except DatabaseSetupError as error:
         exit_with_error(str(error))
+    except Exception as error:
+        if not is_database_unavailable(error):
+            raise
+        exit_with_error(
+            f"PostgreSQL became unavailable ({type(error).__name__}). Run the command again."
+        )

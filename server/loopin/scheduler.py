@@ -34,6 +34,8 @@ async def run_scheduler(engine: AsyncEngine, settings: ImportSettings) -> None:
     scheduler.start()
     await stop_requested.wait()
     scheduler.shutdown()
+    # shutdown() cancels the running jobs without waiting, and an import must record that.
+    await asyncio.gather(*asyncio.all_tasks() - {asyncio.current_task()}, return_exceptions=True)
 
 
 def create_scheduler(engine: AsyncEngine, settings: ImportSettings) -> AsyncIOScheduler:

@@ -59,8 +59,10 @@ def _read_elements(file: osmium.io.File, locations: LocationTable) -> Iterator[R
             positions = [(node.lat, node.lon) for node in element.nodes if node.location.valid()]
             yield map_osm_element(f"way/{element.id}", tags, compute_center(positions))
         elif isinstance(element, Relation):
-            node_ids = [member.ref for member in element.members if member.type == "n"]
-            way_ids = [member.ref for member in element.members if member.type == "w"]
+            # Osmium's indexes refuse the negative ids that an editor gives to new elements.
+            members = [member for member in element.members if member.ref > 0]
+            node_ids = [member.ref for member in members if member.type == "n"]
+            way_ids = [member.ref for member in members if member.type == "w"]
             relations.append(PendingRelation(f"relation/{element.id}", tags, node_ids, way_ids))
     if relations:
         yield from _resolve_relations(file, locations, relations)

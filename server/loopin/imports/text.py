@@ -1,10 +1,10 @@
 import re
 from collections.abc import Iterable
 
-MAX_NAME_LENGTH = 80
-MAX_ACCESS_NOTE_LENGTH = 280
-# PostgreSQL cannot store NUL or an unpaired surrogate, and JSON can hold both.
-UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
+from loopin.restrooms.schemas import MAX_ACCESS_NOTE_LENGTH, MAX_NAME_LENGTH
+
+# Control characters and unpaired surrogates: JSON can hold them, and PostgreSQL refuses some.
+UNPRINTABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff]")
 SENTENCE_ENDINGS = tuple(".!?。！？")
 
 
@@ -12,7 +12,7 @@ def clean_text(text: str | None) -> str | None:
     """Return `text` on one line without surplus spaces, or None if it is blank."""
     if not text:
         return None
-    return " ".join(UNSTORABLE_CHARACTERS.sub("", text).split()) or None
+    return " ".join(UNPRINTABLE_CHARACTERS.sub("", text).split()) or None
 
 
 def select_name(*candidates: str | None) -> str | None:

@@ -1,15 +1,13 @@
 """Reads a GPX file. No error message quotes the file, because it may hold a home address."""
 
 from dataclasses import dataclass
-from io import StringIO
-from xml.etree.ElementTree import iterparse
-from xml.parsers import expat
 
 import gpxpy
 from gpxpy.gpx import GPX, GPXException
 
 from loopin.errors import ErrorCode
 from loopin.track_search.errors import TrackError
+from loopin.track_search.xml_filter import filter_gpx_elements
 
 MAX_NAME_LENGTH = 120
 FIT_SIGNATURE = b".FIT"
@@ -55,45 +53,9 @@ def _parse_gpx(data: bytes) -> GPX:
     if not data.strip():
         raise TrackError(ErrorCode.TRACK_EMPTY, "gpxFile is empty")
 
-    text = _decode_xml(data)
     try:
-        _check_root_element(text)
-        return gpxpy.parse(text)
-    except (GPXException, SyntaxError, ValueError) as error:
+        return gpxpy.parse(filter_gpx_elements(data))
+    except (GPXException, ValueError) as error:
         raise TrackError(
-            ErrorCode.TRACK_MALFORMED, "gpxFile has a missing or invalid GPX value"
+            ErrorCode.TRACK_MALFORMED, "gpxFile has a point with a missing or invalid lat or lon"
         ) from error
-
-
-def _decode_xml(data: bytes) -> str:
-    """Return the document as text, refusing a DOCTYPE before any entity can be declared.
-
-    gpxpy would expand entities and ignore the declared encoding.
-    """
-
-    def refuse_doctype(*_: object) -> None:
-        raise TrackError(ErrorCode.TRACK_MALFORMED, "gpxFile must not have a DOCTYPE")
-
-    text = StringIO()
-    parser = expat.ParserCreate()
-    parser.StartDoctypeDeclHandler = refuse_doctype
-    # Dropped, because its encoding does not apply to the decoded text.
-    parser.XmlDeclHandler = lambda *_: None
-    parser.DefaultHandler = text.write
-    try:
-        # Some exporters put a blank line before the XML declaration.
-        parser.Parse(data.lstrip(), True)
-    except (expat.ExpatError, LookupError, ValueError) as error:
-        raise TrackError(
-            ErrorCode.TRACK_MALFORMED, "gpxFile is truncated or is not well-formed XML"
-        ) from error
-    return text.getvalue()
-
-
-def _check_root_element(text: str) -> None:
-    _, root = next(iterparse(StringIO(text), events=["start"]))
-    root_name = root.tag.rpartition("}")[2]
-    if root_name == "TrainingCenterDatabase":
-        raise TrackError(ErrorCode.TRACK_TCX_FORMAT, "gpxFile is a TCX file, not GPX")
-    if root_name != "gpx":
-        raise TrackError(ErrorCode.TRACK_MALFORMED, "gpxFile is XML, but its root is not <gpx>")

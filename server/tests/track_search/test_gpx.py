@@ -24,6 +24,8 @@ READABLE_FILES = {
     "waypoint and track": wrap_in_gpx(format_points("wpt", [(1, 1)]) + TRACK),
     "byte-order mark": codecs.BOM_UTF8 + wrap_in_gpx(TRACK),
     "leading blank line": b"\r\n" + wrap_in_gpx(TRACK),
+    "invalid elevation": wrap_in_gpx(TRACK.replace("/>", "><ele>n/a</ele></trkpt>")),
+    "undeclared prefix": wrap_in_gpx(TRACK.replace("/>", "><v:hr>141</v:hr></trkpt>")),
     "vendor extensions": wrap_in_gpx(
         f'<trk><trkseg><trkpt lat="60.0" lon="25.0"/>{EXTENDED_POINT}</trkseg></trk>',
         f'{GPX_1_1} xmlns:v="urn:vendor"',
