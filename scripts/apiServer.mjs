@@ -42,9 +42,13 @@ export async function startApiServer({port, args = [], stdout = 'ignore'}) {
   const child = spawn(
     findPythonExecutable(),
     ['-m', 'dev', '--port', String(port), ...args],
-    {cwd: SERVER_DIRECTORY, stdio: ['ignore', stdout, 'inherit']},
+    {cwd: SERVER_DIRECTORY, stdio: ['ignore', stdout, 'pipe']},
   );
-  const exited = once(child, 'exit');
+  let hasExited = false;
+  const exited = once(child, 'close').then(() => (hasExited = true));
+  let startupErrors = '';
+  const collectError = chunk => (startupErrors += chunk);
+  child.stderr.on('data', collectError);
   const url = `http://127.0.0.1:${port}`;
   process.once('exit', () => child.kill());
 
@@ -55,8 +59,10 @@ export async function startApiServer({port, args = [], stdout = 'ignore'}) {
 
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await isHealthy(url))) {
-    if (child.exitCode !== null || child.signalCode !== null) {
-      throw new SetupError('The API did not start; the reason is above.');
+    if (hasExited) {
+      throw new SetupError(
+        startupErrors.trim() || `The API exited with code ${child.exitCode}.`,
+      );
     }
     if (Date.now() > deadline) {
       await stop();
@@ -64,5 +70,7 @@ export async function startApiServer({port, args = [], stdout = 'ignore'}) {
     }
     await sleep(HEALTH_POLL_INTERVAL_MS);
   }
+  process.stderr.write(startupErrors);
+  child.stderr.off('data', collectError).pipe(process.stderr);
   return {url, exited, stop};
 }

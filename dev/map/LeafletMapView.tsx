@@ -12,7 +12,7 @@ import {
   useState,
 } from 'react';
 
-import manifest from '@/assets/tiles/manifest.json';
+import {MAX_ZOOM} from '@/domain/mercator';
 import type {Coordinates} from '@/services/LocationService';
 import type {MapViewProps} from '@/services/MapView';
 
@@ -32,7 +32,7 @@ function createMap(container: HTMLElement, getProps: () => MapViewProps) {
   const map = createLeafletMap(container, {
     ...initialCamera,
     minZoom: 1,
-    maxZoom: manifest.region.maxZoom,
+    maxZoom: MAX_ZOOM,
     zoomSnap: 0,
     worldCopyJump: true,
     attributionControl: false,

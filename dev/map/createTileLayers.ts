@@ -11,8 +11,7 @@ export function createTileLayers(colorScheme: ColorScheme): LayerGroup {
   return layerGroup([
     tileLayer(`${directory}/background.png`),
     tileLayer(`${directory}/world/{z}/{x}/{y}.png`, {
-      maxNativeZoom: world.maxZoom,
-      maxZoom: world.maxZoom + 3,
+      maxZoom: world.maxZoom,
     }),
     tileLayer(`${directory}/region/{z}/{x}/{y}.png`, {
       bounds: latLngBounds([south, west], [north, east]),

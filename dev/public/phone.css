@@ -40,6 +40,11 @@ textarea:focus {
   background: var(--color-surface-muted);
 }
 
+/* Leaflet's additive blending draws bright seams between tiles at a fractional zoom. */
+.map.leaflet-container img.leaflet-tile {
+  mix-blend-mode: normal;
+}
+
 .map-marker {
   display: block;
 }
@@ -49,28 +54,31 @@ textarea:focus {
   width: 100%;
 }
 
-.status-bar {
+/* Black over a light screen and white over a dark one. */
+.status-bar,
+.home-indicator {
   position: fixed;
-  inset: 0 0 auto;
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  padding: 0 7% 0 9%;
-  font: 15px PretendardStd-SemiBold;
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
   pointer-events: none;
 }
 
-.status-bar::before {
-  content: '9:41';
+.status-bar {
+  inset: 0 0 auto;
+  mask-image: url(status/time.svg), url(status/signal.svg);
+  mask-position:
+    left 34px top 50%,
+    right 26px top 50%;
+  mask-repeat: no-repeat;
+}
+
+.status-bar[data-airplane-mode='true'] {
+  mask-image: url(status/time.svg), url(status/airplane.svg);
 }
 
 .home-indicator {
-  position: fixed;
   inset: auto 33% 8px;
   height: 5px;
   border-radius: 3px;
-  background: currentColor;
-  pointer-events: none;
 }
 
 .system-banner {
