@@ -189,6 +189,32 @@ describe('push', () => {
     expect(services.notifications.displayNotification).toHaveBeenCalledTimes(1);
   });
 
+  it('displays a promotion that was earned elsewhere', async () => {
+    const {server, services} = await renderSignedIn();
+
+    await emitNotification(server, {...buildNotification(), kind: 'promotion'});
+
+    expect(services.notifications.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('skips a promotion that the app celebrates, even when the message comes first', async () => {
+    const app = await renderSignedIn();
+    app.server.override('createNote', (_request, next) => {
+      app.server.emit({
+        type: 'notification',
+        notification: {...buildNotification(), kind: 'promotion'},
+      });
+      return {...next(), promotedRank: RANKS[1]};
+    });
+
+    await submitNote(app);
+
+    await screen.findByText(/You’re a Stall Scout/);
+    expect(
+      app.services.notifications.displayNotification,
+    ).not.toHaveBeenCalled();
+  });
+
   it('acknowledges a message', async () => {
     const {server} = await renderSignedIn();
     const notification = buildNotification();

@@ -1,7 +1,7 @@
 import type {QueryClient} from '@tanstack/react-query';
 
 import type {Store} from '@/atoms/Store';
-import {promotedRankAtom} from '@/atoms/promotedRankAtom';
+import {promotedAtAtom, promotedRankAtom} from '@/atoms/promotedRankAtom';
 import {savedProfileAtom, signedInUserIdAtom} from '@/atoms/sessionAtoms';
 import {type Toast, showToastAtom} from '@/atoms/toastAtom';
 import {queryKeys} from '@/hooks/queryKeys';
@@ -74,6 +74,7 @@ export function createReplayListener(
       summary.hasCreatedRestroom ||= action.kind === 'createRestroom';
       if (response.promotedRank !== null) {
         store.set(promotedRankAtom, response.promotedRank);
+        store.set(promotedAtAtom, Date.now());
       }
     },
 

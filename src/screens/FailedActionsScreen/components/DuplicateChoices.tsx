@@ -43,19 +43,19 @@ export function DuplicateChoices({
         onPress={() => navigation.navigate('RestroomDetail', {restroomId})}
         className="rounded-tile border border-border px-3"
       />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         <Button
           size="compact"
           label={isOwnPin ? 'Keep existing' : 'Verify existing'}
           onPress={isOwnPin ? keepExisting : verifyExisting}
-          className="grow"
+          className="flex-1"
         />
         <Button
           size="compact"
           variant="subtle"
           label="Add anyway"
           onPress={addAnyway}
-          className="grow"
+          className="flex-1"
         />
       </View>
     </>

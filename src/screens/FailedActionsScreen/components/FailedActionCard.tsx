@@ -59,37 +59,40 @@ export function FailedActionCard({
           {describeFailure(failedAction)}
         </Text>
       </View>
-      {existingRestroom && action.kind === 'createRestroom' && (
-        <DuplicateChoices action={action} existingRestroom={existingRestroom} />
-      )}
-      <View className="flex-row flex-wrap gap-2">
-        {!existingRestroom && (
+      <View className="gap-2">
+        {existingRestroom && action.kind === 'createRestroom' ? (
+          <DuplicateChoices
+            action={action}
+            existingRestroom={existingRestroom}
+          />
+        ) : (
           <Button
             size="compact"
             label="Resend"
             accessibilityHint={description}
             onPress={() => actionQueue.resendFailedAction(action.id)}
-            className="grow"
           />
         )}
-        {editAction && (
+        <View className="flex-row gap-2">
+          {editAction && (
+            <Button
+              size="compact"
+              variant="secondary"
+              label="Edit"
+              accessibilityHint={description}
+              onPress={editAction}
+              className="flex-1"
+            />
+          )}
           <Button
             size="compact"
-            variant="secondary"
-            label="Edit"
+            variant="danger"
+            label="Discard"
             accessibilityHint={description}
-            onPress={editAction}
-            className="grow"
+            onPress={() => onDiscard(failedAction)}
+            className="flex-1"
           />
-        )}
-        <Button
-          size="compact"
-          variant="danger"
-          label="Discard"
-          accessibilityHint={description}
-          onPress={() => onDiscard(failedAction)}
-          className="grow"
-        />
+        </View>
       </View>
     </View>
   );
