@@ -1,6 +1,7 @@
 import {AppProviders, type AppProvidersProps} from './AppProviders';
 import {BackgroundSync} from './background/BackgroundSync';
 import {LocationTracker} from './background/LocationTracker';
+import {WatchUnitsSync} from './background/WatchUnitsSync';
 import {SignInPromptSheet} from './modals/SignInPromptSheet';
 import {RootNavigator} from './navigation/RootNavigator';
 
@@ -11,6 +12,7 @@ export function App(props: Omit<AppProvidersProps, 'children'>) {
       <SignInPromptSheet />
       <BackgroundSync />
       <LocationTracker />
+      <WatchUnitsSync />
     </AppProviders>
   );
 }

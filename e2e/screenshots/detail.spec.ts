@@ -22,6 +22,7 @@ test('detail and its sheets', async ({page, phone, api, capture}) => {
   await getSheetButton(page, 'Close').click();
 
   await getButton(page, 'Rate').click();
+  await capture('detail-rate-empty');
   await getRadio(page, '4 stars').click();
   await capture('detail-rate');
   await getSheetButton(page, 'Close').click();

@@ -1,28 +1,35 @@
 import {type UseMutationResult, useMutation} from '@tanstack/react-query';
 
-import {
-  type CreatePairingCodeResponse,
-  createPairingCode,
-} from '@/api/generated';
+import {createPairingCode} from '@/api/generated';
 import {useServices} from '@/services/ServicesContext';
+import type {WatchLinkStatus} from '@/services/WatchLinkService';
 
-import {useApiClient} from './useApiClient';
+import {queryKeys} from './queryKeys';
+import {refreshQueries} from './refreshQueries';
+import {useAppDependencies} from './useAppDependencies';
 import {useDistanceUnits} from './useDistanceUnits';
+import {useSession} from './useSession';
 
-/** Gets a pairing code and hands it to the watch, which then redeems it. */
+/** Has the watch redeem a pairing code. Any result but `ready` says why it could not start. */
 export function usePairWatch(): UseMutationResult<
-  CreatePairingCodeResponse,
+  WatchLinkStatus,
   Error,
   void
 > {
-  const client = useApiClient();
+  const {apiClient: client, queryClient} = useAppDependencies();
+  const {userId} = useSession();
   const {watchLink} = useServices();
   const units = useDistanceUnits();
   return useMutation({
     mutationFn: async () => {
-      const {data} = await createPairingCode({client, throwOnError: true});
-      await watchLink.sendPairingCode(data.code, units);
-      return data;
+      const status = await watchLink.getStatus();
+      if (status === 'ready') {
+        const {data} = await createPairingCode({client, throwOnError: true});
+        await watchLink.sendPairingCode(data.code, units);
+      }
+      return status;
     },
+    // Also after a failure: the watch may have paired and only its reply been lost.
+    onSettled: () => refreshQueries(queryClient, [queryKeys.watches(userId)]),
   });
 }

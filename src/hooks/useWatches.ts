@@ -6,10 +6,7 @@ import {queryKeys} from './queryKeys';
 import {useApiClient} from './useApiClient';
 import {useSession} from './useSession';
 
-const POLL_INTERVAL_MS = 2_000;
-
-/** A watch redeems its pairing code on its own, so `isPolling` is how the phone finds out. */
-export function useWatches({isPolling = false} = {}): UseQueryResult<Watch[]> {
+export function useWatches(): UseQueryResult<Watch[]> {
   const client = useApiClient();
   const {userId, isSignedIn} = useSession();
   return useQuery({
@@ -17,7 +14,6 @@ export function useWatches({isPolling = false} = {}): UseQueryResult<Watch[]> {
     queryFn: async ({signal}) =>
       (await listWatches({client, signal, throwOnError: true})).data.items,
     enabled: isSignedIn,
-    refetchInterval: isPolling && POLL_INTERVAL_MS,
     staleTime: 0,
   });
 }

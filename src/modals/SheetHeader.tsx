@@ -27,7 +27,7 @@ export function SheetHeader({title, description, onClose}: SheetHeaderProps) {
         />
       </View>
       {description && (
-        <Text className="pr-3 text-prose text-text-secondary">
+        <Text className="-mt-1.5 pr-3 text-prose text-text-secondary">
           {description}
         </Text>
       )}

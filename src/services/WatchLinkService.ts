@@ -4,7 +4,7 @@ export type WatchLinkStatus = 'noWatch' | 'appNotInstalled' | 'ready';
 
 export interface WatchLinkService {
   getStatus(): Promise<WatchLinkStatus>;
-  /** Rejects when the code cannot be handed to the watch. */
+  /** Resolves once the watch has redeemed `code`; rejects if it is unreachable or fails to. */
   sendPairingCode(code: string, units: DistanceUnits): Promise<void>;
   /** Delivered when a watch is next reachable; does nothing without one. */
   sendUnits(units: DistanceUnits): Promise<void>;

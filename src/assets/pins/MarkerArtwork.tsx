@@ -42,7 +42,7 @@ export function getMarkerLayout(appearance: MarkerAppearance): MarkerLayout {
       width: 128,
       height: 50,
       anchor: BOTTOM_CENTER,
-      zIndex: 1,
+      zIndex: 5,
     }))
     .otherwise(() => ({width: 24, height: 24, anchor: CENTER, zIndex: 3}));
 }

@@ -33,7 +33,7 @@ const TOPICS = [
   {
     icon: MapIcon,
     title: 'The map',
-    text: 'Map images are stored in the app. On Android, Google’s map component draws them, and sends Google device details, your IP address and crash reports. Directions hand the destination to your maps app.',
+    text: 'Map images are stored in the app. On Android, Google’s map component draws them, and sends Google device details, your IP address, map interactions and crash reports. Directions hand the destination to your maps app.',
   },
   {
     icon: Trash,

@@ -7,9 +7,7 @@ import {Icon} from '@/components/Icon';
 import {type Segment, SegmentedControl} from '@/components/SegmentedControl';
 import {Text} from '@/components/Text';
 import {useDistanceUnits} from '@/hooks/useDistanceUnits';
-import {useToast} from '@/hooks/useToast';
 import type {DistanceUnits} from '@/services/LocaleService';
-import {useServices} from '@/services/ServicesContext';
 
 const SEGMENTS: Segment<DistanceUnits>[] = [
   {value: 'metric', label: 'km', accessibilityLabel: 'Kilometers'},
@@ -17,17 +15,8 @@ const SEGMENTS: Segment<DistanceUnits>[] = [
 ];
 
 export function UnitsRow() {
-  const {watchLink} = useServices();
-  const showToast = useToast();
   const units = useDistanceUnits();
   const setUnits = useSetAtom(unitsOverrideAtom);
-
-  function changeUnits(nextUnits: DistanceUnits) {
-    setUnits(nextUnits);
-    watchLink
-      .sendUnits(nextUnits)
-      .catch(() => showToast('We couldn’t update your watch.', 'error'));
-  }
 
   return (
     <View className="min-h-[54px] flex-row items-center gap-3 px-5">
@@ -37,7 +26,7 @@ export function UnitsRow() {
         label="Distance units"
         segments={SEGMENTS}
         value={units}
-        onChange={changeUnits}
+        onChange={setUnits}
         className="w-32"
       />
     </View>
