@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
 import {positionAt} from '@test/builders';
 
@@ -8,6 +8,30 @@ import {expect, test} from './support/fixtures';
 async function startDirections(page: Page): Promise<void> {
   await getGoNowButton(page).click();
   await page.getByRole('button', {name: 'Start directions'}).click();
+}
+
+/** Zooms out until a drag covers about 30 km, then drags until `marker` loads. */
+async function panNorthUntilVisible(
+  page: Page,
+  marker: Locator,
+): Promise<void> {
+  await page.mouse.click(60, 300);
+  await expect(async () => {
+    await page.keyboard.press('-');
+    await expect(page.getByText('Rings are 20 km apart')).toBeVisible({
+      timeout: 1000,
+    });
+  }).toPass({intervals: [200], timeout: 30_000});
+
+  await expect(async () => {
+    await page.mouse.move(60, 300);
+    await page.mouse.down();
+    await page.mouse.move(60, 400, {steps: 4});
+    // Without a pause, the map keeps gliding after the release.
+    await page.waitForTimeout(200);
+    await page.mouse.up();
+    await expect(marker).toBeAttached({timeout: 1000});
+  }).toPass({intervals: [0], timeout: 90_000});
 }
 
 test('acceptance 1: no pins within 5 km shows the empty state and disables Go Now', async ({
@@ -111,23 +135,7 @@ test('after panning 300 km away and going offline, Go Now works where the user s
   await phone.launch();
   await expect(getMarker(page, 'Home kiosk')).toBeVisible();
 
-  // Zooms out until 300 km is a few drags, then drags north.
-  const map = page.getByTestId('map');
-  await map.hover({position: {x: 100, y: 430}});
-  await expect(async () => {
-    await page.mouse.wheel(0, 120);
-    await expect(page.getByText(/Rings are 50 km apart/)).toBeVisible({
-      timeout: 1000,
-    });
-  }).toPass();
-  await expect(async () => {
-    await page.mouse.move(100, 300);
-    await page.mouse.down();
-    await page.mouse.move(100, 350, {steps: 5});
-    await page.waitForTimeout(200);
-    await page.mouse.up();
-    await expect(getMarker(page, 'Far kiosk')).toBeAttached({timeout: 1000});
-  }).toPass();
+  await panNorthUntilVisible(page, getMarker(page, 'Far kiosk'));
   await phone.setAirplaneMode(true);
   await phone.restart();
   await startDirections(page);

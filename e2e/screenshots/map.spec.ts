@@ -42,6 +42,16 @@ test('map offline and without location', async ({page, phone, capture}) => {
   await capture('location-needed');
 });
 
+test('a pin saved offline', async ({api, page, phone, capture}) => {
+  await phone.launch({user: await api.createUser()});
+  await expect(getGoNowButton(page)).toBeEnabled();
+  await phone.setAirplaneMode(true);
+  await page.getByRole('button', {name: 'Add a restroom'}).click();
+  await page.getByRole('button', {name: 'Save'}).click();
+  await expect(page.getByText(/1 pin to sync/)).toBeVisible();
+  await capture('map-pending');
+});
+
 test.describe('without sample data', () => {
   test.use({seed: 'none'});
 

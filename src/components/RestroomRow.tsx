@@ -1,6 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import {memo} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 
 import {PinArtwork} from '@/assets/pins/PinArtwork';
 import type {KnownRestroom} from '@/domain/KnownRestroom';
@@ -20,6 +20,9 @@ import {
 } from './RestroomBadges';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+/** From here on, the name needs the whole width and the distance goes below it. */
+const STACKED_FONT_SCALE = 1.4;
 
 interface RestroomRowProps {
   restroom: KnownRestroom;
@@ -52,6 +55,7 @@ export const RestroomRow = memo(function RestroomRow({
   const openState = useOpenStateLabel(restroom);
   const trip = useTripLabels(restroom);
 
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const name = formatRestroomName(restroom);
   const badges = listRestroomBadges(restroom, now);
   const isRated = restroom.ratingCount > 0;
@@ -81,8 +85,8 @@ export const RestroomRow = memo(function RestroomRow({
         <PinArtwork name={selectPinName(restroom, now)} />
       </View>
       <View className="flex-1 gap-2">
-        <View className="flex-row gap-3">
-          <View className="flex-1">
+        <View className={isStacked ? 'gap-1' : 'flex-row gap-3'}>
+          <View className={isStacked ? undefined : 'flex-1'}>
             <Text numberOfLines={2} className="font-semibold">
               {name}
             </Text>
@@ -99,12 +103,12 @@ export const RestroomRow = memo(function RestroomRow({
             </View>
           </View>
           {trip && (
-            <View className="max-w-[45%] items-end">
-              <Text className="text-right font-semibold">
+            <View className={isStacked ? 'items-start' : 'items-end'}>
+              <Text className="font-semibold">
                 {trip.distance} {trip.direction.abbreviation}
               </Text>
               {trip.estimate && (
-                <Text className="text-right text-meta text-text-secondary">
+                <Text className="text-meta text-text-secondary">
                   about {trip.estimate.duration}
                 </Text>
               )}

@@ -52,19 +52,20 @@ export function DestinationSummary({
           className="-mr-3"
         />
       </View>
-      <Text className="pt-1 text-text-secondary">
-        <Text className="font-semibold">
-          {trip?.distance} {trip?.direction.abbreviation}
+      <View className="flex-row flex-wrap gap-x-3 pt-1">
+        <Text className="text-text-secondary">
+          <Text className="font-semibold">
+            {trip?.distance} {trip?.direction.abbreviation}
+          </Text>
+          {trip?.estimate && ` · about ${trip.estimate.trip}`}
         </Text>
-        {trip?.estimate && ` · about ${trip.estimate.trip}`}
-        {openState && ' · '}
         {openState && (
           <Text
             className={`font-semibold ${openState.isOpen ? 'text-success' : 'text-danger'}`}>
             {openState.text}
           </Text>
         )}
-      </Text>
+      </View>
       <RestroomBadges
         badges={listRestroomBadges(restroom, now)}
         className="pt-3"

@@ -93,6 +93,19 @@ describe('the map', () => {
     expect(screen.getByText('Rings are 100 m apart')).toBeOnTheScreen();
   });
 
+  test('a pin saved offline is drawn as pending', async () => {
+    const {user, setOnline} = await renderMap({isSignedIn: true});
+    await setOnline(false);
+    await user.press(screen.getByRole('button', {name: 'Add a restroom'}));
+
+    await user.press(await screen.findByRole('button', {name: 'Save'}));
+
+    expect(
+      await screen.findByRole('button', {name: 'Restroom, pending'}),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/1 pin to sync/)).toBeOnTheScreen();
+  });
+
   test('the add button asks a guest to sign in', async () => {
     const {user} = await renderMap();
 

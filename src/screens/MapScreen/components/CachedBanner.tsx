@@ -22,6 +22,7 @@ import {ColorSchemeScope} from '@/theme/ColorSchemeScope';
 import {SHADOWS} from '@/theme/shadows';
 import {useTheme} from '@/theme/useTheme';
 
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import type {RestroomFetching} from '../hooks/useRestroomFetching';
 
 /** Returns when the restrooms in `viewport` were fetched, if any were. */
@@ -46,6 +47,7 @@ interface CachedBannerProps {
 
 export function CachedBanner({viewport, fetching}: CachedBannerProps) {
   const {colorScheme} = useTheme();
+  const isNarrow = useIsNarrow();
   const now = useNow();
   const isOnline = useIsOnline();
   const fetchedAt = useFetchedAt(viewport);
@@ -73,9 +75,9 @@ export function CachedBanner({viewport, fetching}: CachedBannerProps) {
   return (
     <ColorSchemeScope colorScheme={colorScheme === 'dark' ? 'light' : 'dark'}>
       <View
-        className="flex-row items-center gap-3 rounded-banner bg-background px-4 py-2"
+        className="flex-row items-center gap-2.5 rounded-banner bg-background px-4 py-2"
         style={SHADOWS.control}>
-        <Icon source={CloudOff} />
+        {!isNarrow && <Icon source={CloudOff} />}
         <View accessible className="flex-1">
           <Text className="font-semibold text-label">{title}</Text>
           {details !== '' && <Text className="text-meta">{details}</Text>}

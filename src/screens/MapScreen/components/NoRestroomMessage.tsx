@@ -21,6 +21,7 @@ interface NoRestroomMessageProps {
   state: NoRestroomState;
   fetching: RestroomFetching;
   hasArtwork: boolean;
+  hasDescription?: boolean;
   onAddRestroom: () => void;
   className?: string;
 }
@@ -29,6 +30,7 @@ export function NoRestroomMessage({
   state,
   fetching,
   hasArtwork,
+  hasDescription = true,
   onAddRestroom,
   className,
 }: NoRestroomMessageProps) {
@@ -39,7 +41,7 @@ export function NoRestroomMessage({
   const invitation = addPinPoints
     ? `The first pin here earns you ${addPinPoints} points.`
     : 'Know one? Put it on the map.';
-  const {icon, illustration, ...message} = match(state.kind)
+  const {icon, illustration, description, ...message} = match(state.kind)
     .returnType<ComponentProps<typeof StateMessage>>()
     .with('empty', () => ({
       illustration: <EmptyMapIllustration />,
@@ -75,6 +77,7 @@ export function NoRestroomMessage({
     <StateMessage
       {...message}
       {...(hasArtwork && {icon, illustration})}
+      description={hasDescription ? description : undefined}
       className={className}
     />
   );

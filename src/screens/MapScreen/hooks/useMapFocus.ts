@@ -11,6 +11,8 @@ export interface MapFocus {
 }
 
 const USER_FOCUS: MapFocus = {subject: 'user'};
+// A constant, because a drag releases the focus on every frame.
+const NO_FOCUS: MapFocus = {subject: 'none'};
 
 interface MapFocusControl {
   focus: MapFocus;
@@ -48,6 +50,6 @@ export function useMapFocus(): MapFocusControl {
       selectRestroom(undefined);
       setFocus({subject: 'user'});
     },
-    releaseFocus: () => setFocus({subject: 'none'}),
+    releaseFocus: () => setFocus(NO_FOCUS),
   };
 }

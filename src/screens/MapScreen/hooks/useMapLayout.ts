@@ -13,10 +13,13 @@ type LayoutHandler = (event: LayoutChangeEvent) => void;
 export interface MapLayout {
   size: Size;
   headerHeight: number;
+  /** The banner and the card under the header. */
+  noticesHeight: number;
   footerHeight: number;
   sheetHeight: number;
   onScreenLayout: LayoutHandler;
   onHeaderLayout: LayoutHandler;
+  onNoticesLayout: LayoutHandler;
   onFooterLayout: LayoutHandler;
   onSheetContentLayout: LayoutHandler;
 }
@@ -31,6 +34,7 @@ export function useMapLayout(): MapLayout {
     width,
     height: insets.top + ESTIMATED_HEIGHTS.header,
   });
+  const [notices, onNoticesLayout] = useLayoutSize({width, height: 0});
   const [footer, onFooterLayout] = useLayoutSize({
     width,
     height: ESTIMATED_HEIGHTS.footer,
@@ -43,10 +47,12 @@ export function useMapLayout(): MapLayout {
   return {
     size,
     headerHeight: header.height,
+    noticesHeight: notices.height,
     footerHeight: footer.height,
     sheetHeight: SHEET_HANDLE_HEIGHT + sheetContent.height + bottomPadding,
     onScreenLayout,
     onHeaderLayout,
+    onNoticesLayout,
     onFooterLayout,
     onSheetContentLayout,
   };

@@ -43,7 +43,9 @@ export function useMapScreen() {
   const isMapAboveSheet =
     sheets.confirmation !== null &&
     layout.size.height - layout.sheetHeight - insets.top >= MIN_FRAMED_HEIGHT;
-  const coveredTop = isMapAboveSheet ? insets.top : layout.headerHeight;
+  const coveredTop = isMapAboveSheet
+    ? insets.top
+    : layout.headerHeight + layout.noticesHeight;
   const coveredBottom = isMapAboveSheet
     ? layout.sheetHeight
     : layout.footerHeight;

@@ -12,7 +12,7 @@ import {
 
 import {useNearbyQuery} from './useNearbyQuery';
 import {useSettledPosition} from './useSettledPosition';
-import {useSnapshotQuery} from './useSnapshotQuery';
+import {FETCH_RADIUS_METERS, useSnapshotQuery} from './useSnapshotQuery';
 
 const REFETCH_DISTANCE_METERS = 400;
 const MAX_VIEWPORT_RADIUS_METERS = 200_000;
@@ -33,7 +33,8 @@ export function useRestroomFetching(viewport: Area): RestroomFetching {
   const nearbySnapshot = useAtomValue(nearbySnapshotAtom);
 
   const isZoomedOut = viewport.radiusMeters > MAX_VIEWPORT_RADIUS_METERS;
-  const panThresholdMeters = viewport.radiusMeters / 2;
+  const panThresholdMeters =
+    Math.min(viewport.radiusMeters, FETCH_RADIUS_METERS) / 2;
   const userCenter = useSettledPosition(fix, REFETCH_DISTANCE_METERS);
   const mapCenter = useSettledPosition(
     isZoomedOut ? null : viewport.center,

@@ -17,7 +17,7 @@ import {
 import type {Coordinates} from '@/services/LocationService';
 
 /** The server's maximum. Where restrooms are sparse, it covers a long drive offline. */
-const FETCH_RADIUS_METERS = 50_000;
+export const FETCH_RADIUS_METERS = 50_000;
 
 type SnapshotAtom = WritableAtom<
   RestroomSnapshot | null,

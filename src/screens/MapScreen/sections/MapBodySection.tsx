@@ -48,9 +48,11 @@ export function MapBodySection({model}: {model: MapScreenModel}) {
     .with('map', () => (
       <MapControlsSection
         actions={actions}
+        hasTrackButton={!mapFocus.selectedRestroom}
         hasAddButton={model.panelState?.kind !== 'empty'}
         isZoomedOut={fetching.isZoomedOut && goNowState.kind !== 'locating'}
-        onRecenter={recenter}>
+        onRecenter={recenter}
+        onNoticesLayout={model.layout.onNoticesLayout}>
         {banner}
         {mapFocus.selectedRestroom && (
           <SelectedRestroomCard

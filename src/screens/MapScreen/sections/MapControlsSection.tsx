@@ -2,7 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {type LayoutChangeEvent, View} from 'react-native';
 
 import {Icon} from '@/components/Icon';
 import {FLOATING_SURFACE_CLASS, IconButton} from '@/components/IconButton';
@@ -17,32 +17,40 @@ interface MapControlsSectionProps {
   /** Banners and cards, stacked under the header. */
   children: ReactNode;
   actions: MapActions;
+  hasTrackButton: boolean;
   hasAddButton: boolean;
   isZoomedOut: boolean;
   onRecenter: () => void;
+  onNoticesLayout: (event: LayoutChangeEvent) => void;
 }
 
 export function MapControlsSection({
   children,
   actions,
+  hasTrackButton,
   hasAddButton,
   isZoomedOut,
   onRecenter,
+  onNoticesLayout,
 }: MapControlsSectionProps) {
   return (
-    <View className="flex-1 gap-2 px-5 py-3" style={passThroughStyle}>
-      {children}
+    <View className="flex-1 gap-2 px-5 pb-3 pt-2" style={passThroughStyle}>
+      <View className="gap-2" onLayout={onNoticesLayout}>
+        {children}
+      </View>
       <View
-        className="flex-1 flex-col flex-wrap-reverse content-start gap-3"
+        className="flex-1 flex-col flex-wrap-reverse content-start justify-end gap-3"
         style={passThroughStyle}>
-        <Touchable
-          aria-label="My route"
-          onPress={actions.openTrack}
-          style={SHADOWS.control}
-          className={`mb-auto flex-row items-center gap-2 self-start rounded-full px-4 ${FLOATING_SURFACE_CLASS}`}>
-          <Icon source={Route} size={18} />
-          <Text className="font-semibold text-label">My route</Text>
-        </Touchable>
+        {hasTrackButton && (
+          <Touchable
+            aria-label="My route"
+            onPress={actions.openTrack}
+            style={SHADOWS.control}
+            className={`mb-auto flex-row items-center gap-2 self-start rounded-full px-4 ${FLOATING_SURFACE_CLASS}`}>
+            <Icon source={Route} size={18} />
+            <Text className="font-semibold text-label">My route</Text>
+          </Touchable>
+        )}
         {hasAddButton && (
           <IconButton
             isFloating

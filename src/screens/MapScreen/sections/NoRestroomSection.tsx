@@ -9,8 +9,8 @@ import type {NoRestroomState} from '../hooks/useGoNowState';
 import type {MapActions} from '../hooks/useMapActions';
 import type {RestroomFetching} from '../hooks/useRestroomFetching';
 
-const MIN_HEIGHT_FOR_ARTWORK = 760;
-const MAX_HEIGHT_FRACTION = 0.4;
+const MIN_TALL_HEIGHT = 760;
+const MAX_HEIGHT_FRACTION = 0.42;
 
 interface NoRestroomSectionProps {
   state: NoRestroomState;
@@ -24,6 +24,7 @@ export function NoRestroomSection({
   actions,
 }: NoRestroomSectionProps) {
   const {height, fontScale} = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_TALL_HEIGHT;
   const [suggestionTitle, suggestion] =
     state.kind === 'allUnavailable'
       ? ['Opens first', state.firstToOpen]
@@ -34,7 +35,8 @@ export function NoRestroomSection({
       <NoRestroomMessage
         state={state}
         fetching={fetching}
-        hasArtwork={!suggestion && height / fontScale >= MIN_HEIGHT_FOR_ARTWORK}
+        hasArtwork={!suggestion && isTall}
+        hasDescription={!suggestion || isTall}
         onAddRestroom={actions.addRestroom}
         className="gap-3 pb-4 pt-5"
       />

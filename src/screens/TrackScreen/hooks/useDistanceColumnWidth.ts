@@ -1,11 +1,11 @@
 import {useWindowDimensions} from 'react-native';
 
-import {MAX_FONT_SCALE} from '@/components/Text';
-
-const BASE_WIDTH = 58;
+const BASE_WIDTH = 62;
+/** With larger text the unit wraps instead, which leaves room for the name. */
+const MAX_WIDTH_SCALE = 1.4;
 
 /** One width for every row keeps the timeline's rail straight. */
 export function useDistanceColumnWidth(): number {
   const {fontScale} = useWindowDimensions();
-  return BASE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  return BASE_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE);
 }

@@ -15,7 +15,7 @@ import type {TrackPasses} from '../hooks/useTrackPasses';
 /** How far the timeline's rounded corners reach over the map. */
 export const PANEL_OVERLAP = 20;
 
-const FRAME_INSETS = {top: 36, right: 44, bottom: 36 + PANEL_OVERLAP, left: 44};
+const FRAME_INSETS = {top: 48, right: 44, bottom: 48 + PANEL_OVERLAP, left: 44};
 
 interface TrackMapSectionProps {
   track: SavedTrack;
