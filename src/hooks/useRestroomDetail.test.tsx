@@ -24,6 +24,12 @@ import {useSendAction} from './useSendAction';
 
 const restroom = buildRestroom({name: 'Market hall'});
 
+/** react-query notifies its observers in a timer. */
+async function actAndFlush(callback) {
+  await act(async () => callback());
+  await act(() => new Promise(resolve => setTimeout(resolve, 1)));
+}
+
 async function renderDetail(options) {
   const app = await renderHookWithProviders(
     () => ({
@@ -54,7 +60,7 @@ const rating = {
 it('falls back to the cached restroom without a connection', async () => {
   const {result, dependencies} = await renderDetail({isOnline: false});
 
-  act(() => upsertKnownRestroom(dependencies.store, restroom));
+  await actAndFlush(() => upsertKnownRestroom(dependencies.store, restroom));
 
   expect(result.current).toMatchObject({
     restroom: {name: 'Market hall'},
@@ -68,7 +74,7 @@ it('reports a cached pin that has been deleted and evicts it', async () => {
   expect(result.current.knownRestroom).toBeDefined();
   server.restrooms = [];
 
-  await act(async () => result.current.refetch());
+  await actAndFlush(async () => result.current.refetch());
 
   await waitFor(() => expect(result.current.isRemoved).toBe(true));
   expect(result.current.knownRestroom).toBeUndefined();
@@ -78,7 +84,7 @@ it('does not ask the server about a pin that is still pending', async () => {
   const {result, server, dependencies} = await renderDetail({restrooms: []});
   const {actionQueue, queryClient} = dependencies;
   server.disconnect('createRestroom');
-  await act(() =>
+  await actAndFlush(() =>
     actionQueue.submit(
       actionQueue.createAction(buildPinCreation(), restroom.id),
       {canRetry: true},
@@ -86,7 +92,7 @@ it('does not ask the server about a pin that is still pending', async () => {
   );
   server.requests.length = 0;
 
-  await act(() => queryClient.invalidateQueries());
+  await actAndFlush(() => queryClient.invalidateQueries());
 
   expect(server.requests).toEqual([]);
   expect(result.current).toMatchObject({
@@ -103,7 +109,7 @@ it('shows nothing of one account to the next', async () => {
   server.setReachable(false);
   const id = createId();
 
-  await act(() =>
+  await actAndFlush(() =>
     dependencies.sessionManager.startSession(buildTokenPair(id), buildMe({id})),
   );
 
@@ -161,7 +167,7 @@ it('lists a note once when its reply was lost', async () => {
   server.loseReply('createNote');
   await send(buildNoteCreation(restroom.id, 'Once'));
 
-  await act(() => dependencies.queryClient.invalidateQueries());
+  await actAndFlush(() => dependencies.queryClient.invalidateQueries());
 
   expect(result.current.notes.items).toMatchObject([{text: 'Once'}]);
 });

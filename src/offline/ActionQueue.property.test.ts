@@ -43,6 +43,7 @@ const stepArbitrary = fc.oneof(
     arbitrary: fc.record({
       type: fc.constantFrom(
         'disconnect',
+        'reconnect',
         'startOutage',
         'recover',
         'restart',
@@ -94,6 +95,7 @@ class Simulation {
       loseReply: () => server.loseReply(operation, {times}),
       hang: () => server.hang(operation, {times}),
       disconnect: () => server.setReachable(false),
+      reconnect: () => server.setReachable(true),
       startOutage: () => server.fail('*', {status: 503}),
       recover: () => this.recover(),
       restart: () => this.app.restart(),
@@ -199,6 +201,9 @@ class Simulation {
   }
 
   async sendEverything() {
+    // The remaining faults first meet the whole backlog.
+    await this.run({type: 'reconnect'});
+    await this.run({type: 'wait'});
     this.recover();
     for (const userId of USER_IDS) {
       await this.signIn(userId);
@@ -230,9 +235,11 @@ it('neither loses nor doubles a contribution under random faults and restarts', 
   await fc.assert(
     fc.asyncProperty(
       fc.array(stepArbitrary, {maxLength: 30, size: 'max'}),
-      async steps => {
+      fc.boolean(),
+      async (steps, isInitiallyOnline) => {
         jest.clearAllTimers();
         const simulation = new Simulation(await HeadlessApp.createSignedIn());
+        simulation.app.server.setReachable(isInitiallyOnline);
 
         for (const step of steps) {
           await simulation.run(step);
