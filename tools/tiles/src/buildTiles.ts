@@ -22,7 +22,7 @@ import type {Bounds} from './types';
 import {buildWorldLayers} from './worldLayers';
 import {MAX_WORLD_ZOOM, createWorldStylesheet} from './worldStyle';
 
-// Both themes of this many tiles are about 200 MB, the size limit of a Google Play base module.
+// With its lower zooms and both themes, a region of this size adds about 200 MB to the app.
 const MAX_TILE_COUNT = 4000;
 
 function checkRegionSize(bounds: Bounds): void {
