@@ -11,11 +11,11 @@ import {SetupError} from './SetupError.mjs';
 import {startApiServer} from './apiServer.mjs';
 
 const OPTIONS = {
-  'api-host': {type: 'string', default: '127.0.0.1'},
   'api-port': {type: 'string', default: '8000'},
   'metro-port': {type: 'string', default: '8081'},
   'preview-port': {type: 'string', default: '3000'},
   'fake-push': {type: 'boolean', default: false},
+  lan: {type: 'boolean', default: false},
 };
 
 async function requireFreePort(options, optionName) {
@@ -56,8 +56,7 @@ async function runDevServers() {
   const api = await startApiServer({
     port: apiPort,
     args: [
-      '--host',
-      options['api-host'],
+      ...(options.lan ? ['--host', '0.0.0.0'] : []),
       ...(isPushFake ? ['--fake-push'] : []),
     ],
     stdout: 'inherit',
