@@ -1,5 +1,6 @@
 """The base class and field types of every request and response schema."""
 
+import unicodedata
 from datetime import UTC, datetime
 from typing import Annotated, Any
 from uuid import UUID
@@ -32,12 +33,17 @@ def format_timestamp(value: datetime) -> str:
     return value.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%SZ")
 
 
+def remove_format_characters(text: str) -> str:
+    """Remove invisible characters such as zero-width spaces and direction marks."""
+    return "".join(character for character in text if unicodedata.category(character) != "Cf")
+
+
 def _normalize_text(value: Any) -> Any:
     if not isinstance(value, str):
         return value
     if "\0" in value:
         raise ValueError("text must not contain a NUL character")
-    return value.strip()
+    return value.strip() if remove_format_characters(value).strip() else ""
 
 
 def _normalize_optional_text(value: Any) -> Any:

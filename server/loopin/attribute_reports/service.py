@@ -20,7 +20,7 @@ async def report_attributes(
     session: AsyncSession, user: User, restroom_id: UUID, body: AttributeReportUpdate
 ) -> None:
     restroom = await lock_visited_restroom(session, user, restroom_id)
-    await consume_rate_limit(session, ATTRIBUTE_REPORT_LIMIT, str(user.id))
+    await consume_rate_limit(session, ATTRIBUTE_REPORT_LIMIT, user.rate_limit_key)
     report = await session.get(AttributeReport, (restroom_id, user.id))
     if report is None:
         report = AttributeReport(restroom_id=restroom_id, user_id=user.id)

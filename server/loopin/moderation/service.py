@@ -44,7 +44,7 @@ async def flag_target(
         select(Flag).filter_by(target_id=target_id, user_id=user.id, resolved=False)
     )
     if flag is None:
-        await consume_rate_limit(session, FLAG_LIMIT, str(user.id))
+        await consume_rate_limit(session, FLAG_LIMIT, user.rate_limit_key)
         flag = Flag(target_id=target_id, user_id=user.id)
         session.add(flag)
     flag.reason = reason

@@ -24,7 +24,7 @@ async def save_post(session: AsyncSession, user: User, post: Post, limit: RateLi
         return False
     if post.restroom_id is not None:
         await lock_public_restroom(session, post.restroom_id)
-    await consume_rate_limit(session, limit, str(user.id))
+    await consume_rate_limit(session, limit, user.rate_limit_key)
     session.add(post)
     await propagate_visibility_change(session, post, is_public=True)
     return True

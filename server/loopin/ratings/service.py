@@ -27,7 +27,7 @@ async def rate_restroom(
     restroom = await lock_visited_restroom(session, user, restroom_id)
     rating = await _find_rating(session, user, restroom_id)
     if rating is None or rating.stars != stars:
-        await consume_rate_limit(session, RATING_LIMIT, str(user.id))
+        await consume_rate_limit(session, RATING_LIMIT, user.rate_limit_key)
         await publish_restroom_change(session, restroom, RestroomChange.CHANGED)
     if rating is None:
         rating = Rating(restroom_id=restroom_id, user_id=user.id, stars=stars)

@@ -32,7 +32,8 @@ async def create_restroom(
 ) -> schemas.CreatedRestroom:
     """Create a restroom, or update it if its owner repeats the request."""
     restroom_id = body.id or uuid4()
-    values = body.model_dump(by_alias=False, include=set(schemas.RestroomFields.model_fields))
+    # Without the defaults, so that a delayed repeat of a Quick Pin does not erase later edits.
+    values = body.model_dump(by_alias=False, exclude_unset=True, exclude={"id", "allow_duplicate"})
     if restroom := await find_repeated_content(session, Restroom, user, restroom_id):
         await _update_restroom(session, restroom, values)
         award = NO_AWARD
@@ -41,7 +42,7 @@ async def create_restroom(
         _assign_fields(restroom, values)
         if not body.allow_duplicate:
             await _refuse_duplicate(session, body)
-        await consume_rate_limit(session, NEW_RESTROOM_LIMIT, str(user.id))
+        await consume_rate_limit(session, NEW_RESTROOM_LIMIT, user.rate_limit_key)
         session.add(restroom)
         user.restroom_count += 1
         award = await award_points(session, push_service, user, PointKind.ADD_PIN, restroom_id)

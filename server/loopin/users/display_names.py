@@ -4,19 +4,15 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loopin.errors import ApiException, ErrorCode
+from loopin.schemas import remove_format_characters
 from loopin.users.models import User
 
 LINE_BREAKING_CATEGORIES = {"Cc", "Zl", "Zp"}
-FORMAT_CATEGORY = "Cf"
 
 
 def build_display_name_key(display_name: str) -> str:
     """Return a key shared by names that differ only in case, spacing or invisible characters."""
-    visible_text = "".join(
-        character
-        for character in display_name
-        if unicodedata.category(character) != FORMAT_CATEGORY
-    )
+    visible_text = remove_format_characters(display_name)
     return " ".join(unicodedata.normalize("NFKC", visible_text).casefold().split())
 
 
@@ -24,8 +20,6 @@ def check_display_name(display_name: str) -> str:
     categories = {unicodedata.category(character) for character in display_name}
     if categories & LINE_BREAKING_CATEGORIES:
         raise ValueError("displayName must not contain a line break or control character")
-    if not build_display_name_key(display_name):
-        raise ValueError("displayName must contain a visible character")
     return display_name
 
 

@@ -26,6 +26,11 @@ class User(Base):
     push_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
+    @property
+    def rate_limit_key(self) -> str:
+        """Unlike the id, the email address survives an account deletion and a new sign-in."""
+        return self.email
+
 
 class Block(Base):
     """Hides the notes and stories of `blocked_id` from `blocker_id`."""

@@ -38,14 +38,15 @@ async def verify_restroom(
         award = NO_AWARD
     else:
         restroom = await lock_visited_restroom(session, user, restroom_id)
-        await consume_rate_limit(session, VERIFICATION_LIMIT, str(user.id))
+        await consume_rate_limit(session, VERIFICATION_LIMIT, user.rate_limit_key)
         now = get_now()
         verification = Verification(
             id=verification_id,
             restroom_id=restroom_id,
             reporter_id=user.id,
             outcome=body.outcome,
-            observed_at=now - timedelta(seconds=body.age_seconds),
+            # An earlier "present" would make a new restroom stale.
+            observed_at=max(now - timedelta(seconds=body.age_seconds), restroom.created_at),
             created_at=now,
         )
         session.add(verification)
@@ -63,12 +64,12 @@ async def _apply_verification(
     """Update the totals by observation time, since queued verifications arrive out of order."""
     observed_at = verification.observed_at
     if verification.outcome is VerificationOutcome.LOCKED:
-        restroom.locked_until = _get_later(
+        restroom.locked_until = _get_later_time(
             restroom.locked_until, observed_at + LOCKED_BADGE_DURATION
         )
     else:
         if verification.outcome is VerificationOutcome.PRESENT:
-            restroom.last_verified_at = _get_later(restroom.last_verified_at, observed_at)
+            restroom.last_verified_at = _get_later_time(restroom.last_verified_at, observed_at)
         restroom.gone_reports = await _count_gone_reporters(session, restroom)
     await publish_restroom_change(session, restroom, RestroomChange.CHANGED)
 
@@ -82,5 +83,5 @@ async def _count_gone_reporters(session: AsyncSession, restroom: Restroom) -> in
     return (await session.execute(statement)).scalar_one()
 
 
-def _get_later(current: datetime | None, candidate: datetime) -> datetime:
+def _get_later_time(current: datetime | None, candidate: datetime) -> datetime:
     return candidate if current is None else max(current, candidate)

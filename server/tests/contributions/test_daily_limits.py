@@ -25,10 +25,21 @@ async def test_request_past_the_daily_limit_is_refused(
 ):
     async with session_factory.begin() as session:
         for _ in range(max_count - 1):
-            await record_rate_limit_event(session, limit, str(visitor.id))
+            await record_rate_limit_event(session, limit, visitor.account.email)
 
     accepted = await send(visitor, await owner.add_restroom())
     refused = await send(visitor, await owner.add_restroom())
 
     assert accepted.is_success
     assert (read_error(refused), refused.headers["retry-after"]) == ((429, "rate_limited"), "86400")
+
+
+async def test_account_deletion_does_not_reset_a_limit(owner, create_caller):
+    for _ in range(30):
+        await owner.add_restroom()
+    await owner.post_account_deletion()
+    recreated_owner = await create_caller(email=owner.account.email)
+
+    response = await recreated_owner.post_restroom(allowDuplicate=True)
+
+    assert read_error(response) == (429, "rate_limited")

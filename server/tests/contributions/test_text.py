@@ -35,3 +35,15 @@ async def test_text_that_postgresql_cannot_store_is_refused(client, owner, restr
     )
 
     assert list(response.json()["fieldErrors"]) == ["text"]
+
+
+async def test_note_of_invisible_characters_is_refused(owner, restroom_id):
+    response = await owner.post_note(restroom_id, "\u200b \ufeff")
+
+    assert list(response.json()["fieldErrors"]) == ["text"]
+
+
+async def test_name_of_invisible_characters_becomes_null(owner):
+    restroom_id = await owner.add_restroom(name="\u200b")
+
+    assert (await owner.get_restroom(restroom_id))["name"] is None

@@ -9,6 +9,14 @@ from tests.callers import POSITION, read_error, read_json
 
 
 @pytest.fixture
+async def restroom_id(clock, owner):
+    """A restroom that is older than the observations in these tests."""
+    restroom_id = await owner.add_restroom()
+    clock.shift(timedelta(days=3))
+    return restroom_id
+
+
+@pytest.fixture
 def report_gone(create_callers, restroom_id):
     async def report_gone(user_count, **fields):
         for caller in await create_callers(user_count):
@@ -142,3 +150,12 @@ async def test_observation_cannot_be_in_the_future(visitor, restroom_id):
     response = await visitor.post_verification(restroom_id, "present", ageSeconds=-1)
 
     assert list(response.json()["fieldErrors"]) == ["ageSeconds"]
+
+
+async def test_observation_cannot_precede_the_restroom(owner, visitor):
+    restroom_id = await owner.add_restroom()
+
+    await visitor.post_verification(restroom_id, "present", ageSeconds=100 * 86_400)
+
+    detail = await visitor.get_restroom(restroom_id)
+    assert detail["lastVerifiedAt"] == detail["createdAt"]

@@ -120,6 +120,14 @@ async def test_repeated_create_updates_and_awards_nothing(owner, restroom_id):
     assert await owner.list_nearby_ids() == [restroom_id]
 
 
+async def test_repeated_create_keeps_the_fields_that_it_omits(owner, restroom_id):
+    await owner.patch_restroom(restroom_id, name="Edited", fee="free")
+
+    response = await owner.post_restroom(id=restroom_id)
+
+    assert response.json().items() >= {"name": "Edited", "fee": "free"}.items()
+
+
 async def test_repeated_create_does_not_restore_a_deleted_pin(owner, restroom_id):
     await owner.delete(f"/restrooms/{restroom_id}")
 
