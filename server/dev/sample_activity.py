@@ -70,8 +70,10 @@ def _add_routine_visits(timeline: Timeline, restroom_ids: Sequence[UUID]) -> Non
         random = Random(visitor.email)
         route = random.sample(restroom_ids, len(restroom_ids))
         for index in range(visitor.routine_visit_count):
-            days = (index + random.random()) * ROUTINE_PERIOD_DAYS / visitor.routine_visit_count
+            days_ago = (index + random.random()) * ROUTINE_PERIOD_DAYS / visitor.routine_visit_count
             restroom_id = route[index % len(route)]
-            timeline.add_verification(days, visitor, restroom_id)
+            timeline.add_verification(days_ago, visitor, restroom_id)
             if index < len(route):
-                timeline.add_rating(days, visitor, restroom_id, random.choice([2, 3, 4, 4, 4, 5]))
+                timeline.add_rating(
+                    days_ago, visitor, restroom_id, random.choice([2, 3, 4, 4, 4, 5])
+                )

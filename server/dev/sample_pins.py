@@ -26,15 +26,15 @@ def _add_popular_pin(timeline: Timeline) -> None:
         hours="24/7",
         access_note="Green door behind the museum. Step-free from the Yliopistonkatu side.",
     )
-    for days, visitor, stars in [
+    for days_ago, visitor, stars in [
         (41, NOOR, 5),
         (23, VIC, 4),
         (9, WILMA, 5),
         (6, RIKU, 4),
         (2, MIA, 5),
     ]:
-        timeline.add_rating(days, visitor, pin, stars)
-        timeline.add_high_five(days, visitor, pin)
+        timeline.add_rating(days_ago, visitor, pin, stars)
+        timeline.add_high_five(days_ago, visitor, pin)
     timeline.add_verification(2 * HOUR, MIA, pin)
     timeline.add_note(41, NOOR, pin, "Open and well lit at 3 a.m. Heated in winter, too.")
     timeline.add_note(

@@ -42,9 +42,9 @@ def add_unreliable_pins(timeline: Timeline) -> None:
         lng=24.94760,
         fee="paid",
     )
-    for days, reporter in [(14, KAI), (10, MIA), (7, WILMA)]:
-        timeline.add_verification(days, reporter, gone_portable, "gone")
-        timeline.add_verification(days, reporter, gone_permanent, "gone")
+    for days_ago, reporter in [(14, KAI), (10, MIA), (7, WILMA)]:
+        timeline.add_verification(days_ago, reporter, gone_portable, "gone")
+        timeline.add_verification(days_ago, reporter, gone_permanent, "gone")
     timeline.add_note(14, KAI, gone_portable, "Packed up with the market stalls.")
 
     timeline.add_pin(
@@ -88,8 +88,8 @@ def add_flagged_content(timeline: Timeline) -> None:
     advertisement = timeline.add_note(
         5 * HOUR, SPAMMER, kiosk, "Cheap phone repairs, message me today"
     )
-    for days, reporter in [(0.6 * HOUR, SAM), (0.4 * HOUR, KAI), (0.2 * HOUR, MIA)]:
-        timeline.add_flag(days, reporter, "note", advertisement, "spam")
+    for days_ago, reporter in [(0.6 * HOUR, SAM), (0.4 * HOUR, KAI), (0.2 * HOUR, MIA)]:
+        timeline.add_flag(days_ago, reporter, "note", advertisement, "spam")
 
     prank = timeline.add_pin(
         9 * HOUR,

@@ -34,85 +34,89 @@ Action = Callable[[User], Awaitable[object]]
 
 
 class Timeline:
-    """Every `days` argument is how many days ago the action happened."""
-
     def __init__(self, session: AsyncSession) -> None:
         self._session = session
         self._push = FakePushService()
         self._actions: list[tuple[float, SampleUser, Action]] = []
 
-    def add_pin(self, days: float, author: SampleUser, **fields: Any) -> UUID:
+    def add_pin(self, days_ago: float, author: SampleUser, **fields: Any) -> UUID:
         restroom_id = uuid4()
         body = RestroomCreate(id=restroom_id, **fields)
-        self._record(
-            days, author, lambda user: create_restroom(self._session, self._push, user, body)
+        self._add_action(
+            days_ago, author, lambda user: create_restroom(self._session, self._push, user, body)
         )
         return restroom_id
 
     def add_verification(
-        self, days: float, author: SampleUser, restroom_id: UUID, outcome: str = "present"
+        self, days_ago: float, author: SampleUser, restroom_id: UUID, outcome: str = "present"
     ) -> None:
         body = VerificationCreate(outcome=VerificationOutcome(outcome))
-        self._record(
-            days,
+        self._add_action(
+            days_ago,
             author,
             lambda user: verify_restroom(self._session, self._push, user, restroom_id, body),
         )
 
-    def add_rating(self, days: float, author: SampleUser, restroom_id: UUID, stars: int) -> None:
-        self._record(
-            days,
+    def add_rating(
+        self, days_ago: float, author: SampleUser, restroom_id: UUID, stars: int
+    ) -> None:
+        self._add_action(
+            days_ago,
             author,
             lambda user: rate_restroom(self._session, self._push, user, restroom_id, stars),
         )
 
-    def add_high_five(self, days: float, author: SampleUser, restroom_id: UUID) -> None:
-        self._record(
-            days, author, lambda user: give_high_five(self._session, self._push, user, restroom_id)
+    def add_high_five(self, days_ago: float, author: SampleUser, restroom_id: UUID) -> None:
+        self._add_action(
+            days_ago,
+            author,
+            lambda user: give_high_five(self._session, self._push, user, restroom_id),
         )
 
-    def add_note(self, days: float, author: SampleUser, restroom_id: UUID, text: str) -> UUID:
+    def add_note(self, days_ago: float, author: SampleUser, restroom_id: UUID, text: str) -> UUID:
         note_id = uuid4()
         body = NoteCreate(id=note_id, text=text)
-        self._record(
-            days,
+        self._add_action(
+            days_ago,
             author,
             lambda user: create_note(self._session, self._push, user, restroom_id, body),
         )
         return note_id
 
     def add_story(
-        self, days: float, author: SampleUser, restroom_id: UUID | None, text: str
+        self, days_ago: float, author: SampleUser, restroom_id: UUID | None, text: str
     ) -> UUID:
         story_id = uuid4()
         body = StoryCreate(id=story_id, restroom_id=restroom_id, text=text)
-        self._record(days, author, lambda user: create_story(self._session, user, body))
+        self._add_action(days_ago, author, lambda user: create_story(self._session, user, body))
         return story_id
 
     def add_attribute_report(
-        self, days: float, author: SampleUser, restroom_id: UUID, **answers: Any
+        self, days_ago: float, author: SampleUser, restroom_id: UUID, **answers: Any
     ) -> None:
         body = AttributeReportUpdate(**answers)
-        self._record(
-            days, author, lambda user: report_attributes(self._session, user, restroom_id, body)
+        self._add_action(
+            days_ago, author, lambda user: report_attributes(self._session, user, restroom_id, body)
         )
 
     def add_flag(
-        self, days: float, author: SampleUser, target_type: str, target_id: UUID, reason: str
+        self, days_ago: float, author: SampleUser, target_type: str, target_id: UUID, reason: str
     ) -> None:
         arguments = (FlagTargetType(target_type), target_id, FlagReason(reason))
-        self._record(days, author, lambda user: flag_target(self._session, user, *arguments))
+        self._add_action(
+            days_ago, author, lambda user: flag_target(self._session, user, *arguments)
+        )
 
-    def hide_content(self, days: float, moderator: SampleUser, target_id: UUID) -> None:
-        self._record(days, moderator, lambda _user: hide_target(self._session, target_id))
+    def hide_content(self, days_ago: float, moderator: SampleUser, target_id: UUID) -> None:
+        self._add_action(days_ago, moderator, lambda _user: hide_target(self._session, target_id))
 
     async def replay_actions(self, users: dict[SampleUser, User]) -> None:
         """Run the actions oldest first, because the point rules depend on their order."""
         now = get_now()
-        for days, author, action in sorted(self._actions, key=lambda entry: -entry[0]):
-            with time_machine.travel(now - timedelta(days=days)):
+        for days_ago, author, action in sorted(self._actions, key=lambda entry: -entry[0]):
+            with time_machine.travel(now - timedelta(days=days_ago)):
                 await action(users[author])
                 await self._session.flush()
 
-    def _record(self, days: float, author: SampleUser, action: Action) -> None:
-        self._actions.append((days, author, action))
+    def _add_action(self, days_ago: float, author: SampleUser, action: Action) -> None:
+        self._actions.append((days_ago, author, action))

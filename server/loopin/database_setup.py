@@ -77,8 +77,10 @@ def build_config(connection: Connection) -> Config:
 
 @asynccontextmanager
 async def _connect_to_maintenance_database(database_url: str) -> AsyncIterator[asyncpg.Connection]:
-    async with _connect(replace_database_name(database_url, MAINTENANCE_DATABASE_NAME)) as opened:
-        yield opened
+    async with _connect(
+        replace_database_name(database_url, MAINTENANCE_DATABASE_NAME)
+    ) as connection:
+        yield connection
 
 
 @asynccontextmanager

@@ -77,13 +77,11 @@ async def lock_contributor(session: DatabaseSession, user: NamedUser) -> User:
     return await lock_current_user(session, user)
 
 
-async def get_moderator(user: CurrentUser) -> User:
+async def require_moderator(user: CurrentUser) -> None:
     if not user.is_moderator:
         raise ApiException(ErrorCode.FORBIDDEN, "caller is not a moderator")
-    return user
 
 
 OptionalUser = Annotated[User | None, Depends(get_optional_user)]
 LockedUser = Annotated[User, Depends(lock_current_user)]
 Contributor = Annotated[User, Depends(lock_contributor)]
-Moderator = Annotated[User, Depends(get_moderator)]

@@ -41,7 +41,7 @@ async def issue_pairing_code(
 async def pair_watch(
     session: AsyncSession, redemption: schemas.PairingCodeRedemption, secret: SecretStr
 ) -> schemas.TokenPair:
-    user_id = await _spend_pairing_code(session, redemption.code)
+    user_id = await _consume_pairing_code(session, redemption.code)
     if user_id is None:
         raise ApiException(
             ErrorCode.INVALID_PAIRING_CODE, "code is unknown, expired or already used"
@@ -78,7 +78,7 @@ async def revoke_watch(session: AsyncSession, user_id: UUID, watch_id: UUID) -> 
     await publish_account_change(session, user_id)
 
 
-async def _spend_pairing_code(session: AsyncSession, code: str) -> UUID | None:
+async def _consume_pairing_code(session: AsyncSession, code: str) -> UUID | None:
     """Delete a live `code` and return the id of the user who created it."""
     is_match = PairingCode.code_hash == hash_opaque_token(code)
     user_id = await session.scalar(

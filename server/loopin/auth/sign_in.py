@@ -54,7 +54,7 @@ async def send_code(session: AsyncSession, mailer: Mailer, email: str, client_ip
         await mailer.send_sign_in_code(email, code)
     except MailError as error:
         logger.exception("Sending a sign-in code failed")
-        # A mail outage must not use up the address's requests.
+        # A mail outage must not count toward the limits of `email`.
         await delete_rate_limit_events(session, email_event_ids)
         await session.commit()
         raise ApiException(ErrorCode.MAIL_FAILED, "the code could not be sent") from error
@@ -68,18 +68,18 @@ async def send_code(session: AsyncSession, mailer: Mailer, email: str, client_ip
 
 
 async def redeem_code(session: AsyncSession, email: str, code: str, client_ip: str) -> User:
-    """Spend `code` and return the user of `email`, who is created on first sign-in."""
+    """Consume `code` and return the user of `email`, who is created on first sign-in."""
     client_key = f"{email} {client_ip}"
     await check_rate_limit(session, FAILURES_PER_EMAIL, email)
     await check_rate_limit(session, LOCKOUT, client_key)
-    attempt_count = await check_rate_limit(session, FAILURES_PER_EMAIL_AND_IP, client_key)
+    remaining_attempt_count = await check_rate_limit(session, FAILURES_PER_EMAIL_AND_IP, client_key)
 
     if await _delete_matching_code(session, email, code):
         return await get_or_create_user(session, email)
 
     await record_rate_limit_event(session, FAILURES_PER_EMAIL, email)
     await record_rate_limit_event(session, FAILURES_PER_EMAIL_AND_IP, client_key)
-    if attempt_count == 1:
+    if remaining_attempt_count == 1:
         await record_rate_limit_event(session, LOCKOUT, client_key)
     # The exception rolls the request's transaction back, and the failure must still count.
     await session.commit()

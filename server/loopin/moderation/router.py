@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from loopin.auth.dependencies import Contributor, get_moderator
+from loopin.auth.dependencies import Contributor, require_moderator
 from loopin.database import DatabaseSession
 from loopin.errors import CONTRIBUTOR_ERRORS, ErrorCode, declare_errors
 from loopin.moderation import queue, service
@@ -20,7 +20,7 @@ flag_router = APIRouter(
 )
 review_router = APIRouter(
     prefix="/moderation",
-    dependencies=[Depends(get_moderator)],
+    dependencies=[Depends(require_moderator)],
     responses=declare_errors(ErrorCode.UNAUTHORIZED, ErrorCode.FORBIDDEN),
 )
 

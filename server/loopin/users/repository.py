@@ -16,11 +16,7 @@ async def get_or_create_user(session: AsyncSession, email: str) -> User:
 
 
 async def lock_users(session: AsyncSession, user_ids: Iterable[UUID]) -> dict[UUID, User]:
-    """Lock and reload the users that still exist.
-
-    Every transaction locks users in id order and before any restroom, which prevents deadlocks.
-    FOR NO KEY UPDATE does not block other transactions' foreign key checks.
-    """
+    """Lock and reload the users that still exist, in the order that loopin.locks requires."""
     users = await session.scalars(
         select(User)
         .where(User.id.in_(user_ids))

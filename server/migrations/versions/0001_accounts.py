@@ -21,8 +21,8 @@ def upgrade() -> None:
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid, primary_key=True),
-        sa.Column("user_id", sa.Uuid, _reference("users.id"), nullable=False, index=True),
-        sa.Column("actor_id", sa.Uuid, _reference("users.id"), index=True),
+        sa.Column("user_id", sa.Uuid, _build_foreign_key("users.id"), nullable=False, index=True),
+        sa.Column("actor_id", sa.Uuid, _build_foreign_key("users.id"), index=True),
         sa.Column("kind", sa.String(32), nullable=False),
         sa.Column("title", sa.Text, nullable=False),
         sa.Column("body", sa.Text, nullable=False),
@@ -61,8 +61,10 @@ def _create_user_tables() -> None:
     )
     op.create_table(
         "blocks",
-        sa.Column("blocker_id", sa.Uuid, _reference("users.id"), primary_key=True),
-        sa.Column("blocked_id", sa.Uuid, _reference("users.id"), primary_key=True, index=True),
+        sa.Column("blocker_id", sa.Uuid, _build_foreign_key("users.id"), primary_key=True),
+        sa.Column(
+            "blocked_id", sa.Uuid, _build_foreign_key("users.id"), primary_key=True, index=True
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("blocker_id <> blocked_id", name="different_users"),
     )
@@ -78,7 +80,7 @@ def _create_auth_tables() -> None:
     op.create_table(
         "devices",
         sa.Column("id", sa.Uuid, primary_key=True),
-        sa.Column("user_id", sa.Uuid, _reference("users.id"), nullable=False, index=True),
+        sa.Column("user_id", sa.Uuid, _build_foreign_key("users.id"), nullable=False, index=True),
         sa.Column("watch_name", sa.Text),
         sa.Column("watch_platform", sa.String(32)),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -87,17 +89,21 @@ def _create_auth_tables() -> None:
     op.create_table(
         "refresh_tokens",
         sa.Column("token_hash", sa.LargeBinary, primary_key=True),
-        sa.Column("device_id", sa.Uuid, _reference("devices.id"), nullable=False, index=True),
+        sa.Column(
+            "device_id", sa.Uuid, _build_foreign_key("devices.id"), nullable=False, index=True
+        ),
         sa.Column("generation", sa.Integer, nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_table(
         "pairing_codes",
         sa.Column("code_hash", sa.LargeBinary, primary_key=True),
-        sa.Column("device_id", sa.Uuid, _reference("devices.id"), nullable=False, index=True),
+        sa.Column(
+            "device_id", sa.Uuid, _build_foreign_key("devices.id"), nullable=False, index=True
+        ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
     )
 
 
-def _reference(column: str) -> sa.ForeignKey:
+def _build_foreign_key(column: str) -> sa.ForeignKey:
     return sa.ForeignKey(column, ondelete="CASCADE")

@@ -34,15 +34,21 @@ async def test_guest_lists_the_ranks(guest):
     assert [rank["minPoints"] for rank in ranks] == [0, 50, 200, 500, 1000]
 
 
-async def test_reaching_a_rank_reports_and_pushes_it(create_caller, restroom_id, push_service):
+async def test_response_names_the_rank_reached(create_caller, restroom_id):
     caller = await create_caller(points=48)
 
     note = read_json(await caller.post_note(restroom_id))
 
     assert note["promotedRank"]["name"] == note["author"]["rank"]["name"] == "Stall Scout"
-    assert [(user_id, message.kind) for user_id, message in push_service.sent] == [
-        (caller.id, "promotion")
-    ]
+
+
+async def test_promotion_is_pushed(create_caller, restroom_id, push_service):
+    caller = await create_caller(points=48)
+
+    await caller.add_note(restroom_id)
+
+    [(user_id, message)] = push_service.sent
+    assert (user_id, message.kind) == (caller.id, "promotion")
 
 
 async def test_one_point_short_of_a_rank_is_no_promotion(create_caller, restroom_id, push_service):

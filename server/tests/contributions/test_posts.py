@@ -36,11 +36,16 @@ async def test_post_is_listed_with_its_author(guest, visitor, send_post, list_pa
     assert post["author"]["displayName"] == visitor.account.display_name
 
 
-async def test_note_awards_2_points_and_a_story_none(visitor, restroom_id):
+async def test_note_awards_2_points(visitor, restroom_id):
     note = read_json(await visitor.post_note(restroom_id))
+
+    assert (note["pointsAwarded"], await visitor.get_points()) == (2, 2)
+
+
+async def test_story_awards_no_points(visitor, restroom_id):
     story = read_json(await visitor.post_story(restroom_id))
 
-    assert (note["pointsAwarded"], story["pointsAwarded"], await visitor.get_points()) == (2, 0, 2)
+    assert (story["pointsAwarded"], await visitor.get_points()) == (0, 0)
 
 
 @pytest.mark.parametrize(

@@ -131,12 +131,21 @@ async def test_user_cannot_acknowledge_another_users_message(
     assert await list_stored_titles(session_factory) == ["kept"]
 
 
-async def test_disabling_notifications_drops_stored_and_future_ones(
-    client, session_factory, owner, send_push, give_high_five
+async def test_disabling_notifications_deletes_the_stored_ones(
+    client, session_factory, owner, send_push
 ):
     await send_push(owner, "stored")
 
     await client.patch("/me", json={"pushEnabled": False}, headers=owner.headers)
+
+    assert await list_stored_titles(session_factory) == []
+
+
+async def test_high_five_sends_nothing_while_notifications_are_disabled(
+    client, session_factory, owner, give_high_five
+):
+    await client.patch("/me", json={"pushEnabled": False}, headers=owner.headers)
+
     await give_high_five()
 
     assert await list_stored_titles(session_factory) == []

@@ -70,15 +70,21 @@ async def test_deletion_clears_the_text(owner, session_factory):
     assert (row.name, row.hours, row.access_note, row.opening_schedule) == (None,) * 4
 
 
-async def test_others_keep_points_and_stories_after_deletion(owner, visitor, restroom_id):
+async def test_visitor_keeps_points_after_deletion(owner, visitor, restroom_id):
     await visitor.post_rating(restroom_id, 5)
+
+    await owner.delete(f"/restrooms/{restroom_id}")
+
+    assert await visitor.get_points() == 2
+
+
+async def test_story_stays_without_its_deleted_restroom(owner, visitor, restroom_id):
     story_id = await visitor.add_story(restroom_id)
 
     await owner.delete(f"/restrooms/{restroom_id}")
 
     [story] = await visitor.list_items("/me/stories")
     assert (story["id"], story["restroomId"], story["restroomName"]) == (story_id, None, None)
-    assert await visitor.get_points() == 2
 
 
 async def test_my_restrooms_pages_the_callers_pins_newest_first(clock, owner, visitor):

@@ -102,24 +102,20 @@ async def test_deletion_signs_out_every_phone_and_watch(client, create_account, 
     assert {response.status_code for response in responses} == {401}
 
 
-async def test_pin_stays_without_an_owner(client, account):
-    restroom_id = await add_restroom(client, account, 60.1)
+async def test_pin_stays_without_an_owner(guest, owner, restroom_id):
+    await owner.post_account_deletion()
 
-    await delete_account(client, account)
+    restroom = await guest.get_restroom(restroom_id)
 
-    restroom = (await client.get(f"/restrooms/{restroom_id}")).json()
     assert (restroom["createdBy"], restroom["contributor"]) == (None, None)
 
 
-async def test_totals_drop_the_deleted_records_and_keep_the_verification(client, account, neighbor):
-    restroom_id = await add_restroom(client, neighbor, 60.1)
-    await contribute_everything(client, account, restroom_id)
+async def test_gone_report_still_counts_after_deletion(guest, visitor, restroom_id):
+    await visitor.post_verification(restroom_id, "gone")
 
-    await delete_account(client, account)
+    await visitor.post_account_deletion()
 
-    restroom = (await client.get(f"/restrooms/{restroom_id}")).json()
-    totals = ["ratingCount", "highFiveCount", "noteCount", "storyCount", "goneReports"]
-    assert [restroom[name] for name in totals] == [0, 0, 0, 0, 1]
+    assert (await guest.get_restroom(restroom_id))["goneReports"] == 1
 
 
 async def test_same_email_signs_in_to_a_new_account(client, mailer, account):

@@ -101,7 +101,7 @@ async function verifyCode() {
     render();
     return;
   }
-  // The code is spent; the spinner stays until the app closes the page.
+  // The code is consumed; the spinner stays until the app closes the page.
   busyButton = verifyButton;
   render();
   window.ReactNativeWebView.postMessage(
@@ -142,7 +142,7 @@ codeForm.addEventListener('submit', event => {
 codeInput.addEventListener('input', () => {
   const previousCode = codeCells.map(cell => cell.textContent).join('');
   setCode(codeInput.value);
-  // A seventh digit must not spend another attempt on the same code.
+  // A seventh digit must not submit the same code again.
   if (codeInput.value !== previousCode) {
     verifyCode();
   }
