@@ -71,6 +71,8 @@ TWELVE_HOUR_TIME = re.compile(r"\b(\d{1,2})(?:[:.]([0-5]\d))? ?(am|pm)\b", re.IG
 DATE_PREFIX = re.compile(rf"(?:week|{'|'.join(name[:3] for name in MONTH_NAMES)}) ?[\d,-]*$")
 # Not valid in any expression, so the parser rejects the text instead of guessing.
 AMBIGUITY_MARKER = "?"
+# "1-5pm" starts at 13:00, but "6-10pm" may start at 06:00 or 18:00.
+EARLIEST_MORNING_OPENING_MINUTES = 5 * 60
 
 
 def normalize_hours(hours: str) -> str:
@@ -119,10 +121,12 @@ def _format_time_range(match: re.Match[str]) -> str:
     start = _convert_to_minutes(start_hour, start_minute, start_suffix)
     end = _convert_to_minutes(end_hour, end_minute, end_suffix) or 24 * 60
     if (end_suffix or "").lower() == "pm" and not start_suffix and start + 12 * 60 < end:
+        if start >= EARLIEST_MORNING_OPENING_MINUTES:
+            return match[0] + AMBIGUITY_MARKER
         start += 12 * 60
-    # "9:00-5:00" may end at 05:00 or 17:00, and "7-11" at 11:00 or 23:00.
+    # "9:00-5:00" may end at 05:00 or 17:00, and "7am-11" at 11:00 or 23:00.
     is_end_before_start = len(end_hour) == 1 and end <= start < 13 * 60
-    is_bare_morning_end = not has_time_notation and end < 12 * 60 and start < 13 * 60
+    is_bare_morning_end = not end_minute and end < 12 * 60 and start < 13 * 60
     if not end_suffix and (is_end_before_start or is_bare_morning_end):
         return match[0] + AMBIGUITY_MARKER
     trailing_space = " " if match[0].endswith(" ") else ""

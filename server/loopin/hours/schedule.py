@@ -16,6 +16,7 @@ OFFSET_SEARCH_STEP = timedelta(minutes=15)
 OPEN_END = re.compile(r":\d\d\+")
 # Matches outside quoted comments only.
 FALLBACK_SEPARATOR = re.compile(r'\|\|(?=[^"]*(?:"[^"]*"[^"]*)*$)')
+RULE_SEPARATOR = re.compile(r";|, ")
 # The library refuses datetime.UTC.
 UTC_ZONE = ZoneInfo("UTC")
 
@@ -34,6 +35,9 @@ def build_opening_schedule(
     if OPEN_END.search(expression) or not validate(expression):
         return None
 
+    # The library reads "Su closed" as always closed, but it says nothing about the other days.
+    if all(rule.endswith((" closed", " off")) for rule in RULE_SEPARATOR.split(expression)):
+        expression = f"24/7 unknown; {expression}"
     time_zone = _find_time_zone(lat, lng)
     midnight = datetime.combine(now.astimezone(time_zone).date(), time.min, time_zone)
     # Starting a day early keeps the present inside the schedule on a device with a slow clock.

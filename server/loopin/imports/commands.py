@@ -35,7 +35,9 @@ def import_osm(
     if file is not None:
         if region or force:
             exit_with_error("--region and --force do not apply to --file.")
-        _exit_unless(_run_import(lambda engine, bar: service.import_osm_file(engine, file, bar)))
+        _exit_on_failure(
+            _run_import(lambda engine, progress: service.import_osm_file(engine, file, progress))
+        )
         return
     imports = service.list_osm_imports(load_settings(ImportSettings))
     if not imports:
@@ -62,7 +64,9 @@ def import_directory(
         return
     if force:
         exit_with_error("--force does not apply to --file.")
-    _exit_unless(_run_import(lambda engine, bar: service.import_directory_file(engine, file, bar)))
+    _exit_on_failure(
+        _run_import(lambda engine, progress: service.import_directory_file(engine, file, progress))
+    )
 
 
 @app.command("list-runs")
@@ -76,13 +80,15 @@ def print_runs(limit: Annotated[int, typer.Option(min=1, help="Runs to show.")] 
 def _run_provider_imports(imports: Sequence[service.ProviderImport], force: bool) -> None:
     def run_provider_import(item: service.ProviderImport) -> bool:
         return _run_import(
-            lambda engine, bar: service.import_from_provider(engine, item, bar, force=force),
+            lambda engine, progress: service.import_from_provider(
+                engine, item, progress, force=force
+            ),
             item.region,
         )
 
     # A list, so that one failed region does not stop the others.
     results = [run_provider_import(item) for item in imports]
-    _exit_unless(all(results))
+    _exit_on_failure(all(results))
 
 
 def _run_import(
@@ -103,6 +109,6 @@ def _run_import(
     return run.outcome is ImportOutcome.SUCCEEDED
 
 
-def _exit_unless(is_successful: bool) -> None:
+def _exit_on_failure(is_successful: bool) -> None:
     if not is_successful:
         raise typer.Exit(1)

@@ -36,7 +36,7 @@ NONZERO_DIGIT = re.compile(r"[1-9]")
 
 def map_osm_element(external_id: str, tags: Tags, position: Position | None) -> Record:
     if tags.get("amenity") != "toilets":
-        if tags.get("disused:amenity") == "toilets" and "toilets:access" not in tags:
+        if _has_disused_amenity(tags):
             return SkippedRecord(SkipReason.DISUSED, external_id)
         if tags.get("toilets:access") in RESTRICTED_ACCESS:
             return SkippedRecord(SkipReason.PRIVATE, external_id)
@@ -78,6 +78,14 @@ def compute_center(positions: Sequence[Position]) -> Position | None:
     lats, lngs = zip(*positions, strict=True)
     # Rounding to OSM's precision gives every file format the same position for one element.
     return round((min(lats) + max(lats)) / 2, 7), round((min(lngs) + max(lngs)) / 2, 7)
+
+
+def _has_disused_amenity(tags: Tags) -> bool:
+    """Return whether the element is a former toilet, or a former venue that nothing replaced."""
+    if "toilets:access" not in tags:
+        return tags.get("disused:amenity") == "toilets"
+    # Mappers retag a closed venue and leave its "toilets:" keys in place.
+    return "disused:amenity" in tags and not tags.keys() & {"amenity", "shop"}
 
 
 def _select_toilet_tags(tags: Tags) -> Tags:

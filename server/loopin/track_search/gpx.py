@@ -1,8 +1,10 @@
 """Reads a GPX file. No error message quotes the file, because it may hold a home address."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import gpxpy
+from gpxpy.geo import Location
 from gpxpy.gpx import GPX, GPXException
 
 from loopin.errors import ErrorCode
@@ -28,11 +30,7 @@ def read_gpx(data: bytes) -> GpxContent:
     route_points = [route.points for route in gpx.routes]
     # A planner that exports both describes the same path twice, and its track is the finer one.
     has_track = any(track_points)
-    segments = [
-        [(point.latitude, point.longitude) for point in points]
-        for points in (track_points if has_track else route_points)
-        if points
-    ]
+    segments = list(filter(None, map(_list_positions, track_points if has_track else route_points)))
     if not segments and gpx.waypoints:
         raise TrackError(ErrorCode.TRACK_WAYPOINTS_ONLY, "gpxFile has waypoints but no track")
     if not segments:
@@ -45,6 +43,13 @@ def read_gpx(data: bytes) -> GpxContent:
     names = [paths[0].name, gpx.name] if len(paths) == 1 else [gpx.name, paths[0].name]
     cleaned_names = (" ".join((name or "").split())[:MAX_NAME_LENGTH] for name in names)
     return GpxContent(name=next(filter(None, cleaned_names), None), segments=segments)
+
+
+def _list_positions(points: Sequence[Location]) -> list[tuple[float, float]]:
+    # A recorder without a fix writes 0,0, which would add thousands of kilometers.
+    return [
+        (point.latitude, point.longitude) for point in points if point.latitude or point.longitude
+    ]
 
 
 def _parse_gpx(data: bytes) -> GPX:

@@ -51,6 +51,6 @@ def test_valid_expression_is_unchanged(expression):
     assert normalize_hours(expression) == expression
 
 
-@pytest.mark.parametrize("typed", ["9-5", "9:00-5:00", "9am-5", "7-11"])
-def test_end_time_that_may_be_morning_or_evening_is_not_guessed(typed):
+@pytest.mark.parametrize("typed", ["9-5", "9:00-5:00", "9am-5", "7-11", "6am-10", "6-10pm"])
+def test_time_that_may_be_morning_or_evening_is_not_guessed(typed):
     assert not validate(normalize_hours(typed))

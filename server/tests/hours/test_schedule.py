@@ -103,3 +103,11 @@ def test_intervals_are_sorted_disjoint_and_inside_the_schedule(hours, position, 
     bounded_instants = [schedule["utcOffsets"][0]["start"], *instants, schedule["validUntil"]]
     assert bounded_instants == sorted(bounded_instants)
     assert len(set(instants)) == len(instants)
+
+
+@pytest.mark.parametrize("hours", ["Closed Tuesdays", "Tu off; PH off"])
+def test_hours_that_name_only_closed_days_leave_the_others_unknown(hours):
+    schedule = build_opening_schedule(hours, *HELSINKI, NOW)
+
+    assert get_state(schedule, "2030-01-15T10:00:00Z") == "closed"
+    assert get_state(schedule, "2030-01-16T10:00:00Z") == "unknown"

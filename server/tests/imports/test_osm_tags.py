@@ -102,3 +102,16 @@ def test_museum_admission_does_not_make_its_toilet_paid():
     record = map_tags({"amenity": "arts_centre", "fee": "yes", "toilets:access": "public"})
 
     assert record.fee == "unknown"
+
+
+@pytest.mark.parametrize("former_amenity", ["toilets", "pub"])
+def test_disused_amenity_that_kept_its_access_tag_is_skipped(former_amenity):
+    tags = {"disused:amenity": former_amenity, "toilets:access": "yes"}
+
+    assert map_osm_element("node/1", tags, (60.17, 24.94)).reason == "disused"
+
+
+def test_venue_that_replaced_a_disused_one_is_imported():
+    record = map_tags({"amenity": "cafe", "disused:amenity": "pub", "toilets:access": "yes"})
+
+    assert record.access_restriction == "none"

@@ -24,6 +24,7 @@ READABLE_FILES = {
     "waypoint and track": wrap_in_gpx(format_points("wpt", [(1, 1)]) + TRACK),
     "byte-order mark": codecs.BOM_UTF8 + wrap_in_gpx(TRACK),
     "leading blank line": b"\r\n" + wrap_in_gpx(TRACK),
+    "points without a fix": build_gpx([(0, 0)], [POINTS[0], (0, 0), POINTS[1]]),
     "invalid elevation": wrap_in_gpx(TRACK.replace("/>", "><ele>n/a</ele></trkpt>")),
     "undeclared prefix": wrap_in_gpx(TRACK.replace("/>", "><v:hr>141</v:hr></trkpt>")),
     "vendor extensions": wrap_in_gpx(
