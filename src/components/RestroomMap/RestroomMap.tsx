@@ -25,7 +25,7 @@ const MIN_RING_SPACING = 50;
 
 interface RestroomMapProps extends Omit<
   MapViewProps,
-  'colorScheme' | 'isInteractive' | 'circles'
+  'colorScheme' | 'isInteractive'
 > {
   isInteractive?: boolean;
   /** Lifts the credit above whatever covers the bottom of the map. */
@@ -49,6 +49,7 @@ function MapCaption({text}: {text: string}) {
 /** The device's map with the user's position, the credit, and rings where streets are missing. */
 export function RestroomMap({
   markers,
+  circles = [],
   isInteractive = true,
   creditBottom = 8,
   noStreetsNote,
@@ -73,9 +74,10 @@ export function RestroomMap({
     isOutsideStreets &&
     fix !== null &&
     getDistanceMeters(fix, camera.center) < ringSpacingMeters * RING_COUNT;
-  const circles = [
+  const allCircles = [
     ...(fix ? [createAccuracyHalo(fix, camera, colors)] : []),
     ...(hasRings ? createDistanceRings(fix, ringSpacingMeters, colors) : []),
+    ...circles,
   ];
 
   return (
@@ -85,7 +87,7 @@ export function RestroomMap({
         colorScheme={colorScheme}
         isInteractive={isInteractive}
         markers={stableMarkers}
-        circles={circles}
+        circles={allCircles}
         onCameraChange={nextCamera => {
           setCamera(nextCamera);
           onCameraChange?.(nextCamera);

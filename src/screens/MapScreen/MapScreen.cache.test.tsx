@@ -94,7 +94,7 @@ describe('the cache', () => {
     expect(
       await screen.findByText('Offline · showing cached pins'),
     ).toBeOnTheScreen();
-    expect(screen.getByText('From just now')).toBeOnTheScreen();
+    expect(screen.getByText('Updated just now')).toBeOnTheScreen();
   });
 
   test('drops its banner after a successful retry', async () => {

@@ -3,7 +3,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildRestroom, positionAt} from '@test/builders';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {FakeApiError} from '@test/fakeServer';
-import {findGoNowButton} from '@test/mapScreen';
+import {findGoNowButton, getMapProps} from '@test/mapScreen';
 import {buildSchedule} from '@test/openingSchedules';
 import {renderApp} from '@test/renderApp';
 
@@ -182,6 +182,18 @@ describe('the timeline', () => {
       ),
     );
   });
+});
+
+test('a crowded overview draws dots in place of pins', async () => {
+  const items = Array.from({length: 9}, (_, index) =>
+    buildItem(10_000 * (index + 1), {}),
+  );
+
+  await renderImportedTrack(items);
+
+  expect(getMapProps().circles.map(({id}) => id)).toEqual(
+    expect.arrayContaining(items.map(({restroom}) => restroom.id)),
+  );
 });
 
 describe('the saved route', () => {

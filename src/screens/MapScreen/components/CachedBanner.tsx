@@ -64,7 +64,7 @@ export function CachedBanner({viewport, fetching}: CachedBannerProps) {
     ? 'pin'
     : 'change';
   const details = [
-    fetchedAt !== undefined && `From ${formatRelativeTime(fetchedAt, now)}`,
+    fetchedAt !== undefined && `Updated ${formatRelativeTime(fetchedAt, now)}`,
     pendingActions.length > 0 &&
       `${formatCount(pendingActions.length, pendingNoun)} to sync`,
   ]

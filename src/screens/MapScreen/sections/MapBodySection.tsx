@@ -50,6 +50,8 @@ export function MapBodySection({model}: {model: MapScreenModel}) {
         actions={actions}
         hasTrackButton={!mapFocus.selectedRestroom}
         hasAddButton={model.panelState?.kind !== 'empty'}
+        // The panel shows only while the map is centred on the user.
+        hasRecenterButton={model.panelState === null}
         isZoomedOut={fetching.isZoomedOut && goNowState.kind !== 'locating'}
         onRecenter={recenter}
         onNoticesLayout={model.layout.onNoticesLayout}>

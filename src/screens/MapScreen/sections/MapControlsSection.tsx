@@ -19,6 +19,7 @@ interface MapControlsSectionProps {
   actions: MapActions;
   hasTrackButton: boolean;
   hasAddButton: boolean;
+  hasRecenterButton: boolean;
   isZoomedOut: boolean;
   onRecenter: () => void;
   onNoticesLayout: (event: LayoutChangeEvent) => void;
@@ -29,6 +30,7 @@ export function MapControlsSection({
   actions,
   hasTrackButton,
   hasAddButton,
+  hasRecenterButton,
   isZoomedOut,
   onRecenter,
   onNoticesLayout,
@@ -59,13 +61,15 @@ export function MapControlsSection({
             onPress={actions.addRestroom}
           />
         )}
-        <IconButton
-          isFloating
-          icon={LocateFixed}
-          color="primary"
-          label="Show my location"
-          onPress={onRecenter}
-        />
+        {hasRecenterButton && (
+          <IconButton
+            isFloating
+            icon={LocateFixed}
+            color="primary"
+            label="Show my location"
+            onPress={onRecenter}
+          />
+        )}
       </View>
       {isZoomedOut && (
         <View className="pointer-events-none absolute inset-0 items-center justify-center">

@@ -1,4 +1,11 @@
 import type {TrackSearchResult} from '@/api/generated';
+import type {KnownRestroom} from '@/domain/KnownRestroom';
+import {containsPoint} from '@/domain/geometry';
+import {
+  type Size,
+  getMetersPerPoint,
+  getViewportRadiusMeters,
+} from '@/domain/mercator';
 import {
   type TrackRange,
   formatGapLength,
@@ -6,8 +13,16 @@ import {
   sliceTrackLine,
 } from '@/domain/trackGap';
 import type {DistanceUnits} from '@/services/LocaleService';
-import type {MapLine, MapMarker} from '@/services/MapView';
+import type {
+  MapCamera,
+  MapCircle,
+  MapLine,
+  MapMarker,
+} from '@/services/MapView';
 import type {Palette} from '@/theme/colors';
+
+const DOT_RADIUS = 5;
+const MAX_DOT_COUNT = 80;
 
 export function createTrackLines(
   {line, lengthMeters}: TrackSearchResult,
@@ -55,4 +70,31 @@ export function createTrackMarkers(
       accessibilityLabel: gapText,
     },
   ];
+}
+
+/** Draws the usable restrooms in view, thinned evenly past `MAX_DOT_COUNT`. */
+export function createRestroomDots(
+  restrooms: KnownRestroom[],
+  camera: MapCamera,
+  size: Size,
+  colors: Palette,
+): MapCircle[] {
+  const viewport = {
+    center: camera.center,
+    radiusMeters: getViewportRadiusMeters(camera, size),
+  };
+  const inView = restrooms.filter(
+    restroom =>
+      restroom.status === 'active' && containsPoint(viewport, restroom),
+  );
+  const step = Math.ceil(inView.length / MAX_DOT_COUNT);
+  return inView
+    .filter((_, index) => index % step === 0)
+    .map(({id, lat, lng, type}) => ({
+      id,
+      center: {lat, lng},
+      radiusMeters: DOT_RADIUS * getMetersPerPoint(camera),
+      strokeColor: colors['on-pin'],
+      fillColor: colors[`pin-${type}`],
+    }));
 }

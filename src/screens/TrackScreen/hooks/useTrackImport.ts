@@ -14,6 +14,8 @@ const DEFAULT_CORRIDOR_METERS = 250;
 export const WIDE_CORRIDOR_METERS = 1000;
 
 const MAX_FILE_MEGABYTES = 20;
+/** Uploading and parsing a file near the size limit outlasts the default timeout. */
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 class FileTooLargeError extends Error {}
 
@@ -79,6 +81,7 @@ export function useTrackImport(): TrackImport {
       body: {gpxFile: file.formDataPart, corridorMeters},
       // The generated serializer turns a phone's file part into JSON, as it is not a `Blob`.
       bodySerializer: () => formData,
+      timeout: UPLOAD_TIMEOUT_MS,
       throwOnError: true,
     });
     setSavedTrack({...data, corridorMeters, fetchedAt});

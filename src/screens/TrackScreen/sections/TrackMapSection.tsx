@@ -9,11 +9,18 @@ import {useRestroomMarkers} from '@/hooks/useRestroomMarkers';
 import type {SavedTrack} from '@/offline/restroomCache';
 import {useTheme} from '@/theme/useTheme';
 
-import {createTrackLines, createTrackMarkers} from '../components/trackLayers';
+import {
+  createRestroomDots,
+  createTrackLines,
+  createTrackMarkers,
+} from '../components/trackLayers';
 import type {TrackPasses} from '../hooks/useTrackPasses';
 
 /** How far the timeline's rounded corners reach over the map. */
 export const PANEL_OVERLAP = 20;
+
+/** More pins than this would bury the line, so they become dots until the user zooms in. */
+const MAX_OVERVIEW_PIN_COUNT = 6;
 
 const FRAME_INSETS = {top: 48, right: 44, bottom: 48 + PANEL_OVERLAP, left: 44};
 
@@ -41,21 +48,29 @@ export function TrackMapSection({
     () => createTrackLines(track, longestGap, colors),
     [track, longestGap, colors],
   );
+  const trackMarkers = createTrackMarkers(track, longestGap, units);
   const {markers, onMarkerPress} = useRestroomMarkers({
     restrooms,
-    fixedMarkers: createTrackMarkers(track, longestGap, units),
+    fixedMarkers: trackMarkers,
     camera,
     size,
     onRestroomPress,
     onClusterPress: moveCamera,
   });
 
+  const isCrowded =
+    camera.zoom < STREET_ZOOM &&
+    markers.length - trackMarkers.length > MAX_OVERVIEW_PIN_COUNT;
+
   return (
     <View className="border-t border-border" style={{height: size.height}}>
       <RestroomMap
         ref={mapRef}
         initialCamera={initialCamera}
-        markers={markers}
+        markers={isCrowded ? trackMarkers : markers}
+        circles={
+          isCrowded ? createRestroomDots(restrooms, camera, size, colors) : []
+        }
         lines={lines}
         creditBottom={PANEL_OVERLAP + 8}
         onCameraChange={setCamera}
