@@ -38,6 +38,10 @@ function checkBundle(platform, outputDirectory) {
     bundlePath,
   ]);
 
+  if (!readFileSync(bundlePath, 'utf8').includes('--color-background')) {
+    throw new Error(`the ${platform} bundle lacks the styles of global.css`);
+  }
+
   const modulePaths = JSON.parse(
     readFileSync(`${bundlePath}.map`, 'utf8'),
   ).sources.map(source => path.relative('.', source).replaceAll(path.sep, '/'));
