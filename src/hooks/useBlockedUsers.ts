@@ -8,15 +8,7 @@ export function useBlockedUsers(): PagedList<Author> {
   const {userId, isSignedIn} = useSession();
   return usePagedList({
     queryKey: queryKeys.blockedUsers(userId),
-    // The server returns the whole list at once.
-    fetchPage: async ({client, signal}) => {
-      const {data} = await listBlockedUsers({
-        client,
-        signal,
-        throwOnError: true,
-      });
-      return {data: {...data, nextCursor: null}};
-    },
+    fetchPage: request => listBlockedUsers(request),
     isEnabled: isSignedIn,
   });
 }

@@ -4,21 +4,27 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loopin.errors import ApiException, ErrorCode
+from loopin.pagination import PageQuery, fetch_page
 from loopin.points.author import Author
 from loopin.users.models import Block, User
 from loopin.users.repository import lock_users
+from loopin.users.schemas import BlockedUserPage
 
 MAX_BLOCK_COUNT = 1000
 
 
-async def list_blocked_authors(session: AsyncSession, blocker_id: UUID) -> list[Author]:
-    users = await session.scalars(
-        select(User)
-        .join(Block, Block.blocked_id == User.id)
-        .where(Block.blocker_id == blocker_id)
-        .order_by(Block.created_at.desc(), User.id)
+async def list_blocked_authors(
+    session: AsyncSession, blocker_id: UUID, page: PageQuery
+) -> BlockedUserPage:
+    statement = (
+        select(User).join(Block, Block.blocked_id == User.id).where(Block.blocker_id == blocker_id)
     )
-    return [Author.from_user(user) for user in users]
+    rows, next_cursor = await fetch_page(
+        session, statement, page, Block.created_at, Block.blocked_id
+    )
+    return BlockedUserPage(
+        items=[Author.from_user(row["User"]) for row in rows], next_cursor=next_cursor
+    )
 
 
 async def create_block(session: AsyncSession, blocker_id: UUID, blocked_id: UUID) -> None:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from loopin.clock import get_now
@@ -36,7 +36,10 @@ class Block(Base):
     """Hides the notes and stories of `blocked_id` from `blocker_id`."""
 
     __tablename__ = "blocks"
-    __table_args__ = (CheckConstraint("blocker_id <> blocked_id", name="different_users"),)
+    __table_args__ = (
+        CheckConstraint("blocker_id <> blocked_id", name="different_users"),
+        Index(None, "blocker_id", "created_at", "blocked_id"),
+    )
 
     blocker_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True

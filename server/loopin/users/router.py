@@ -8,9 +8,10 @@ from loopin.auth.dependencies import CurrentUser, LockedUser
 from loopin.auth.schemas import WatchList
 from loopin.database import DatabaseSession
 from loopin.errors import ErrorCode, declare_errors
+from loopin.pagination import PageParameters
 from loopin.schemas import PathId
 from loopin.users import blocks, service
-from loopin.users.schemas import BlockedUserList, Me, MeUpdate
+from loopin.users.schemas import BlockedUserPage, Me, MeUpdate
 
 router = APIRouter(prefix="/me", tags=["users"], responses=declare_errors(ErrorCode.UNAUTHORIZED))
 
@@ -45,8 +46,11 @@ async def unpair_watch(watch_id: PathId, session: DatabaseSession, user: Current
 
 
 @router.get("/blocks")
-async def list_blocked_users(session: DatabaseSession, user: CurrentUser) -> BlockedUserList:
-    return BlockedUserList(items=await blocks.list_blocked_authors(session, user.id))
+async def list_blocked_users(
+    session: DatabaseSession, user: CurrentUser, page: PageParameters
+) -> BlockedUserPage:
+    """Most recently blocked first."""
+    return await blocks.list_blocked_authors(session, user.id, page)
 
 
 @router.put(

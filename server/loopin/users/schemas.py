@@ -45,5 +45,6 @@ class MeUpdate(ApiModel):
     push_enabled: bool = OMITTED
 
 
-class BlockedUserList(ApiModel):
+class BlockedUserPage(ApiModel):
     items: list[Author]
+    next_cursor: str | None

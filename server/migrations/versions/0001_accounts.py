@@ -67,6 +67,9 @@ def _create_user_tables() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("blocker_id <> blocked_id", name="different_users"),
+        sa.Index(
+            "ix_blocks_blocker_id_created_at_blocked_id", "blocker_id", "created_at", "blocked_id"
+        ),
     )
 
 

@@ -44,6 +44,18 @@ async def test_unblock_removes_only_the_callers_block(client, create_account, bl
     assert len(await list_blocked_users(client, other_blocker)) == 1
 
 
+async def test_list_continues_on_a_second_page(client, create_account, blocker, author):
+    await block_user(client, blocker, author.id)
+    await block_user(client, blocker, (await create_account()).id)
+    first_page = await client.get("/me/blocks", params={"limit": 1}, headers=blocker.headers)
+
+    second_page = await client.get(
+        "/me/blocks", params={"cursor": first_page.json()["nextCursor"]}, headers=blocker.headers
+    )
+
+    assert [item["id"] for item in second_page.json()["items"]] == [str(author.id)]
+
+
 async def test_user_cannot_block_themselves(client, blocker):
     assert (await block_user(client, blocker, blocker.id)).json()["code"] == "own_content"
 
