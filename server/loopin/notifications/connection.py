@@ -59,7 +59,7 @@ class EventConnection:
                 raise WebSocketDisconnect(frame["code"])
             match ClientMessage.model_validate_json(frame.get("text") or "").root:
                 case SubscribeMessage(areas=areas):
-                    self.subscriber.areas = areas
+                    self.hub.replace_areas(self.subscriber, areas)
                 case AuthenticateMessage(access_token=access_token):
                     await self._authenticate(access_token)
                 case AcknowledgeMessage(notification_id=notification_id):

@@ -2,6 +2,7 @@
 
 import asyncio
 import math
+from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -38,6 +39,8 @@ class Subscriber:
 class EventHub:
     def __init__(self) -> None:
         self._subscribers: set[Subscriber] = set()
+        # By whole degrees of latitude, so that an event is compared with few of the areas.
+        self._subscribers_by_band: defaultdict[int, set[Subscriber]] = defaultdict(set)
         self.query_semaphore = asyncio.Semaphore(MAX_CONCURRENT_QUERY_COUNT)
 
     @contextmanager
@@ -47,13 +50,21 @@ class EventHub:
         try:
             yield subscriber
         finally:
+            self.replace_areas(subscriber, [])
             self._subscribers.remove(subscriber)
+
+    def replace_areas(self, subscriber: Subscriber, areas: list[Area]) -> None:
+        for band in _list_bands(subscriber.areas):
+            self._subscribers_by_band[band].remove(subscriber)
+        subscriber.areas = areas
+        for band in _list_bands(areas):
+            self._subscribers_by_band[band].add(subscriber)
 
     def dispatch_event(self, event: Event) -> None:
         match event:
             case RestroomEvent():
                 message = RestroomChangedMessage(restroom_id=event.restroom_id, change=event.change)
-                for subscriber in self._subscribers:
+                for subscriber in self._subscribers_by_band[math.floor(event.lat)]:
                     if any(_is_in_area(event, area) for area in subscriber.areas):
                         subscriber.enqueue_message(message)
             case RefreshEvent():
@@ -69,6 +80,15 @@ class EventHub:
         self.dispatch_event(RefreshEvent())
         for subscriber in self._subscribers:
             subscriber.account_changed.set()
+
+
+def _list_bands(areas: list[Area]) -> set[int]:
+    """Return the bands of each area's southern and northern edge, as none is a degree tall."""
+    return {
+        math.floor(area.lat + math.degrees(offset_meters / EARTH_RADIUS_METERS))
+        for area in areas
+        for offset_meters in (-area.radius, area.radius)
+    }
 
 
 def _is_in_area(event: RestroomEvent, area: Area) -> bool:

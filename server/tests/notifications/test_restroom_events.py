@@ -5,7 +5,7 @@ import pytest
 from websockets import ConnectionClosedError
 
 from loopin.notifications.events import publish_refresh_needed, publish_restroom_change
-from loopin.notifications.schemas import RestroomChange
+from loopin.notifications.schemas import MAX_AREA_RADIUS_METERS, RestroomChange
 from tests.accounts import add_restroom
 from tests.servers import run_server_process
 from tests.sockets import HELSINKI_AREA, EventSocket
@@ -39,6 +39,15 @@ async def test_second_area_reaches_across_the_antimeridian(client, socket, owner
     await socket.subscribe(HELSINKI_AREA, {"lat": -16.8, "lng": 179.999, "radius": 1000})
 
     restroom_id = await add_restroom(client, owner, lat=-16.8, lng=-179.999)
+
+    assert (await socket.receive_message())["restroomId"] == restroom_id
+
+
+@pytest.mark.parametrize(("center_lat", "pin_lat"), [(59.8, 60.2), (60.2, 59.8), (0.2, -0.2)])
+async def test_area_reaches_across_a_whole_degree(client, socket, owner, center_lat, pin_lat):
+    await socket.subscribe(HELSINKI_AREA | {"lat": center_lat, "radius": MAX_AREA_RADIUS_METERS})
+
+    restroom_id = await add_restroom(client, owner, lat=pin_lat)
 
     assert (await socket.receive_message())["restroomId"] == restroom_id
 

@@ -48,7 +48,7 @@ def test_buffer_of_a_slow_socket_collapses_into_a_refresh():
     hub = EventHub()
     event = RestroomEvent(restroom_id=uuid4(), lat=60.17, lng=24.94, change=RestroomChange.ADDED)
     with hub.add_subscriber() as subscriber:
-        subscriber.areas = [Area(**HELSINKI_AREA)]
+        hub.replace_areas(subscriber, [Area(**HELSINKI_AREA)])
 
         for _ in range(10 * MAX_BUFFERED_MESSAGE_COUNT):
             hub.dispatch_event(event)
