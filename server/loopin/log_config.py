@@ -60,7 +60,11 @@ LOG_CONFIG: dict[str, Any] = {
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     # At INFO, Uvicorn and httpx log URLs with their query strings.
     "root": {"handlers": ["stderr"], "level": "WARNING"},
-    "loggers": {"loopin": {"level": "INFO"}},
+    "loggers": {
+        "loopin": {"level": "INFO"},
+        # Its warning about a missing time zone quotes the coordinates.
+        "opening_hours": {"level": "CRITICAL"},
+    },
 }
 
 

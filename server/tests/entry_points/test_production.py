@@ -16,6 +16,8 @@ from tests.sockets import EventSocket
 SERVE_ARGUMENTS = ["-c", "from loopin.cli import app; app()", "serve"]
 EMAIL = "private-runner@example.com"
 LAT, LNG = "60.1712345", "24.9412345"
+# On the prime meridian, where the hours library finds no time zone and warns of it.
+LAT_WITHOUT_TIME_ZONE = "-70.1234"
 
 
 @pytest.fixture
@@ -87,6 +89,8 @@ async def exercise_private_routes(server, smtp_server):
     await client.get(f"/unknown/{EMAIL}")
     pin = {"type": "portable", "lat": float(LAT), "lng": float(LNG)}
     assert (await client.post("/restrooms", json=pin, headers=headers)).status_code == 500
+    polar_pin = pin | {"lat": float(LAT_WITHOUT_TIME_ZONE), "lng": 0, "hours": "24/7"}
+    await client.post("/restrooms", json=polar_pin, headers=headers)
     socket = await EventSocket.open(server.url)
     await socket.send_message("authenticate", accessToken=tokens["accessToken"])
     await socket.send_message("subscribe", areas=[pin])
@@ -104,7 +108,8 @@ async def test_logs_hold_no_coordinate_token_code_or_email(environment, worker_c
             credentials = await exercise_private_routes(server, smtp_server)
 
     log = re.sub(r"\[\d+\]", "[pid]", server.output)
-    assert [value for value in [EMAIL, LAT, LNG, *credentials] if value in log] == []
+    private_values = [EMAIL, LAT, LNG, LAT_WITHOUT_TIME_ZONE, *credentials]
+    assert [value for value in private_values if value in log] == []
     assert "GET /restrooms 200" in log
     assert "sqlstate=23514 constraint_name=fault" in log
     assert "SMTPRecipientsRefused" in log
