@@ -1,10 +1,11 @@
 from urllib.parse import urlsplit
 from uuid import uuid4
 
+import asyncpg
 import pytest
 from alembic import command
 from pydantic import ValidationError
-from sqlalchemy import inspect
+from sqlalchemy import inspect, make_url, text
 
 from loopin.database import create_engine
 from loopin.database_setup import (
@@ -59,6 +60,44 @@ async def test_unreachable_server_is_explained_without_the_password():
 
     with pytest.raises(DatabaseSetupError, match=f"^Cannot reach PostgreSQL at {address}. Start"):
         await check_database(f"postgres://loopin:password@{address}/loopin")
+
+
+@pytest.fixture
+async def unprivileged_url(engine, missing_database_url):
+    role = f"loopin_test_{uuid4().hex}"
+    async with engine.begin() as connection:
+        await connection.execute(text(f"CREATE ROLE {role} LOGIN PASSWORD '{role}'"))
+    url = urlsplit(missing_database_url)
+    yield url._replace(netloc=f"{role}:{role}@{url.netloc.rpartition('@')[2]}").geturl()
+    async with engine.begin() as connection:
+        await connection.execute(text(f"DROP ROLE {role}"))
+
+
+async def test_role_that_cannot_create_a_database_is_explained(unprivileged_url):
+    with pytest.raises(DatabaseSetupError, match=r"^PostgreSQL answered: .* Set DATABASE_URL"):
+        await create_database_if_missing(unprivileged_url)
+
+
+async def test_role_that_cannot_create_postgis_is_explained(missing_database_url, unprivileged_url):
+    await create_database_if_missing(missing_database_url)
+
+    with pytest.raises(DatabaseSetupError, match=r"^PostgreSQL answered: .*postgis.* Set DATABASE"):
+        await migrate_database(unprivileged_url)
+
+
+async def test_missing_postgis_is_explained(missing_database_url):
+    await create_database_if_missing(missing_database_url)
+    connection = await asyncpg.connect(missing_database_url)
+    # Hides the catalog's view, since a test cannot uninstall the server's extension.
+    await connection.execute(
+        "CREATE VIEW pg_available_extensions AS SELECT 'plpgsql' AS name;"
+        f' ALTER DATABASE "{make_url(missing_database_url).database}"'
+        " SET search_path = public, pg_catalog"
+    )
+    await connection.close()
+
+    with pytest.raises(DatabaseSetupError, match=r"^PostGIS is not installed .* Install it"):
+        await migrate_database(missing_database_url)
 
 
 async def test_refused_login_is_explained(database_url):
