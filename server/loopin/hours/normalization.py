@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Callable
 
 WEEKDAY_PATTERNS = {
     "Mo": "mo|mon|mondays?",
@@ -36,7 +37,7 @@ WEEKDAY_LIST = rf"{WEEKDAY}(?:[,-]{WEEKDAY})*"
 TIME_RANGE = r"\d\d:\d\d-\d\d:\d\d"
 
 # Applied in order, ignoring case, before time ranges are read.
-VOCABULARY_REWRITES = [
+VOCABULARY_REWRITES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
     (r"\s+", " "),
     (r"[\u2010-\u2015\u2212~\u301c]|\b(?:to|until|till|through|thru)\b", "-"),
     (r" ?(?:&|\band\b) ?", ","),

@@ -49,7 +49,8 @@ def read_osm_pbf(path: Path) -> Iterator[Record]:
 
 def _read_elements(file: osmium.io.File, locations: LocationTable) -> Iterator[Record]:
     relations: list[PendingRelation] = []
-    processor = osmium.FileProcessor(file).with_locations(locations)
+    # with_locations also accepts a LocationTable, which its annotation omits.
+    processor = osmium.FileProcessor(file).with_locations(locations)  # type: ignore[arg-type]
     for element in processor.with_filter(TagFilter(*RELEVANT_TAGS)):
         tags = dict(element.tags)
         if isinstance(element, Node):

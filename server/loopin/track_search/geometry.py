@@ -14,13 +14,15 @@ def convert_to_vectors(coordinates: Floats) -> Floats:
     """Convert rows of (lat, lng) to rows of (x, y, z)."""
     lat, lng = np.radians(coordinates).T
     directions = [np.cos(lat) * np.cos(lng), np.cos(lat) * np.sin(lng), np.sin(lat)]
-    return EARTH_RADIUS_METERS * np.column_stack(directions)
+    vectors: Floats = EARTH_RADIUS_METERS * np.column_stack(directions)
+    return vectors
 
 
 def convert_to_coordinates(vectors: Floats) -> Floats:
     """Convert rows of (x, y, z) to rows of (lat, lng)."""
     x, y, z = vectors.T
-    return np.degrees(np.column_stack([np.arctan2(z, np.hypot(x, y)), np.arctan2(y, x)]))
+    radians: Floats = np.column_stack([np.arctan2(z, np.hypot(x, y)), np.arctan2(y, x)])
+    return np.degrees(radians)
 
 
 def compute_lengths(vectors: Floats) -> Floats:

@@ -1,6 +1,7 @@
 """Finds each closest approach of a track to a restroom."""
 
 import math
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
@@ -29,7 +30,7 @@ class Candidate(NamedTuple):
     restroom_id: UUID
     lat: float
     lng: float
-    section_indices: list[int]
+    section_indices: Sequence[int]
 
 
 @dataclass(frozen=True, order=True)
