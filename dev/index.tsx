@@ -1,4 +1,5 @@
 import {createRoot} from 'react-dom/client';
+import {AccessibilityInfo} from 'react-native';
 
 import {App} from '@/App';
 import {createAppDependencies} from '@/createAppDependencies';
@@ -12,6 +13,9 @@ const [navigation] = performance.getEntriesByType('navigation');
 if ((navigation as PerformanceNavigationTiming).type === 'reload') {
   history.replaceState(null, '', '/');
 }
+
+// react-native-web lacks this method.
+AccessibilityInfo.sendAccessibilityEvent = () => {};
 
 createRoot(document.getElementById('root')!).render(
   <PhoneShell>

@@ -1,16 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import {useEffect, useEffectEvent} from 'react';
-import {BackHandler, Keyboard, Platform} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import {openSheetCountAtom} from '@/atoms/openSheetCountAtom';
 
+import {useBackButton} from './useBackButton';
+
 /** While `isOpen`, hides the screen from screen readers and takes Android's back button. */
 export function useModalBehavior(isOpen: boolean, onClose: () => void): void {
+  const navigation = useNavigation();
   const setOpenSheetCount = useSetAtom(openSheetCountAtom);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const handleBlur = useEffectEvent(onClose);
+  useBackButton(isOpen, onClose);
 
   useEffect(() => {
     if (!isOpen) {
@@ -18,15 +20,11 @@ export function useModalBehavior(isOpen: boolean, onClose: () => void): void {
     }
     Keyboard.dismiss();
     setOpenSheetCount(count => count + 1);
-    const subscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () =>
-            handleBackPress(),
-          )
-        : null;
+    // A notification or a deep link can open another screen under the modal.
+    const unsubscribe = navigation.addListener('blur', () => handleBlur());
     return () => {
       setOpenSheetCount(count => count - 1);
-      subscription?.remove();
+      unsubscribe();
     };
-  }, [isOpen, setOpenSheetCount]);
+  }, [isOpen, navigation, setOpenSheetCount]);
 }

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
 import {type ReactNode, useEffect, useRef, useState} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -12,7 +12,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 import {useModalBehavior} from '@/hooks/useModalBehavior';
 import {SHADOWS} from '@/theme/shadows';
@@ -25,7 +24,7 @@ export interface SheetControlProps {
 }
 
 interface SheetProps extends SheetControlProps {
-  /** Spoken when the sheet opens. */
+  /** The sheet's name for screen readers. */
   label: string;
   hasScrim?: boolean;
   children: ReactNode;
@@ -40,6 +39,7 @@ function SheetSurface({
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const dialogRef = useRef<View>(null);
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({
@@ -54,8 +54,16 @@ function SheetSurface({
     }
   }, [isVisible]);
 
+  // Not on mount: a screen reader skips elements that are still off screen.
+  function focusWhenOpen(snapIndex: number): void {
+    if (snapIndex === 0 && dialogRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(dialogRef.current, 'focus');
+    }
+  }
+
   return (
     <View
+      ref={dialogRef}
       role="dialog"
       aria-label={label}
       aria-modal={isVisible}
@@ -64,6 +72,7 @@ function SheetSurface({
       className={`absolute inset-0 overflow-hidden ${isVisible ? '' : 'pointer-events-none'}`}>
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
+          accessible={false}
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
@@ -80,6 +89,7 @@ function SheetSurface({
         animationConfigs={ANIMATION}
         enablePanDownToClose={isVisible}
         topInset={insets.top + 8}
+        onChange={focusWhenOpen}
         onClose={isVisible ? onClose : undefined}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}>
@@ -110,11 +120,10 @@ export function SheetHandle() {
 
 /** A bottom sheet over the whole app, as tall as its content, which scrolls. */
 export function Sheet({children, ...props}: SheetProps) {
-  const {isVisible, onClose, label} = props;
+  const {isVisible, onClose} = props;
   // The last visible content stays on screen while the sheet slides away.
   const [retainedChildren, setRetainedChildren] = useState<ReactNode>(null);
   useModalBehavior(isVisible, onClose);
-  useAnnouncement(isVisible ? label : null);
 
   useEffect(() => {
     if (isVisible) {

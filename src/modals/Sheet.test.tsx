@@ -1,0 +1,35 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+
+import {buildRestroom, positionAt} from '@test/builders';
+import {pressButton} from '@test/controls';
+import {renderApp} from '@test/renderApp';
+
+async function openSheet() {
+  const app = await renderApp({restrooms: [buildRestroom(positionAt(100))]});
+  await pressButton(/^Go Now, .*\d/);
+  await screen.findByLabelText(/^Go to /);
+  return app;
+}
+
+test('takes the screen reader’s focus once it is open', async () => {
+  await openSheet();
+
+  fireEvent(
+    screen.UNSAFE_getByProps({enablePanDownToClose: true}),
+    'change',
+    0,
+  );
+
+  const [view, eventType] =
+    AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+  expect([view.props.role, eventType]).toEqual(['dialog', 'focus']);
+});
+
+test('closes when a notification opens another screen', async () => {
+  const {services} = await openSheet();
+
+  await act(async () => services.notifications.emitPress('loopin://profile'));
+
+  expect(await screen.findByRole('heading', {name: 'Profile'})).toBeVisible();
+});
