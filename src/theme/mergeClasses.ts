@@ -1,5 +1,5 @@
 import {type ClassValue, clsx} from 'clsx';
-import {extendTailwindMerge} from 'tailwind-merge';
+import {extendTailwindMerge, validators} from 'tailwind-merge';
 
 import fonts from './fonts.json';
 import typeScale from './typeScale.json';
@@ -7,7 +7,9 @@ import typeScale from './typeScale.json';
 const mergeTailwindClasses = extendTailwindMerge({
   override: {
     classGroups: {
-      'font-size': [{text: Object.keys(typeScale)}],
+      'font-size': [
+        {text: [...Object.keys(typeScale), validators.isArbitraryLength]},
+      ],
       'font-weight': [],
       'font-family': [{font: Object.keys(fonts)}],
     },

@@ -31,11 +31,14 @@ function compileCss(words, platform) {
   }
 }
 
+/** Returns what NativeWind's Metro plugin hands to its runtime for `words`. */
+export function compileNativeStyles(words, platform) {
+  return cssToReactNativeRuntime(compileCss(words, platform), {inlineRem: 16});
+}
+
 /** Returns the `words` that NativeWind compiles to a style, with no part dropped. */
 export function selectNativeClasses(words, platform) {
-  const {rules} = cssToReactNativeRuntime(compileCss(words, platform), {
-    inlineRem: 16,
-  });
+  const {rules} = compileNativeStyles(words, platform);
   return new Set(
     words.filter(
       word => Object.hasOwn(rules, word) && !rules[word].warnings?.length,
