@@ -25,6 +25,9 @@ import type {RootStackParamList} from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// iOS 26 swipes back from anywhere on a screen, which competes with panning a map.
+const MAP_SCREEN_OPTIONS = {fullScreenGestureEnabled: false};
+
 export function RootNavigator() {
   const isSheetOpen = useAtomValue(openSheetCountAtom) > 0;
   return (
@@ -34,7 +37,11 @@ export function RootNavigator() {
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Map" component={MapScreen} />
         <Stack.Screen name="FailedActions" component={FailedActionsScreen} />
-        <Stack.Screen name="Track" component={TrackScreen} />
+        <Stack.Screen
+          name="Track"
+          component={TrackScreen}
+          options={MAP_SCREEN_OPTIONS}
+        />
         <Stack.Screen name="RestroomDetail" component={RestroomDetailScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
@@ -48,7 +55,11 @@ export function RootNavigator() {
         />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Group screenOptions={{animation: 'slide_from_bottom'}}>
-          <Stack.Screen name="RestroomForm" component={RestroomFormScreen} />
+          <Stack.Screen
+            name="RestroomForm"
+            component={RestroomFormScreen}
+            options={MAP_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="NoteForm" component={NoteFormScreen} />
           <Stack.Screen name="StoryForm" component={StoryFormScreen} />
           <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
