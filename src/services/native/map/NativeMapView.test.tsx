@@ -178,3 +178,33 @@ test('defers a camera move until the map is ready', () => {
 
   expect(moveNativeCamera).toHaveBeenCalledTimes(1);
 });
+
+test('repeats a camera move when the native map is recreated', () => {
+  const ref = createRef();
+  const map = renderMap({ref});
+  map.onMapReady();
+  ref.current.moveCamera(CAMERA, {isAnimated: false});
+  const [expectedArguments] = moveNativeCamera.mock.calls;
+
+  map.onMapReady();
+
+  expect(moveNativeCamera).toHaveBeenNthCalledWith(2, ...expectedArguments);
+});
+
+test('keeps a later pan when the native map is recreated', () => {
+  const ref = createRef();
+  const map = renderMap({ref});
+  map.onMapReady();
+  ref.current.moveCamera(CAMERA, {isAnimated: false});
+  map.onRegionChangeComplete({
+    latitude: 10,
+    longitude: 20,
+    latitudeDelta: 0.02,
+    longitudeDelta: 0.01,
+  });
+
+  map.onMapReady();
+
+  const [target] = moveNativeCamera.mock.lastCall;
+  expect((target.center ?? target).longitude).toBeCloseTo(20);
+});

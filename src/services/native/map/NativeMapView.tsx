@@ -26,26 +26,31 @@ export function NativeMapView({
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
   const isReadyRef = useRef(false);
-  const pendingCameraRef = useRef<MapCamera>(null);
+  const latestCameraRef = useRef<MapCamera>(null);
   const [firstCamera] = useState(initialCamera);
   const [size, setSize] = useState<Size>();
 
-  // The native map drops a camera move that arrives before it is ready.
   function moveCamera(camera: MapCamera, isAnimated: boolean): void {
+    latestCameraRef.current = camera;
     if (isReadyRef.current && mapRef.current && size) {
       mapEngine.moveCamera(mapRef.current, camera, size, isAnimated);
-    } else {
-      pendingCameraRef.current = camera;
     }
   }
 
+  // The native map drops a camera move that arrives before it is ready. Android
+  // recreates a map whose screen was covered, and reports it ready again.
   function handleMapReady(): void {
-    const pendingCamera = pendingCameraRef.current;
-    pendingCameraRef.current = null;
     isReadyRef.current = true;
-    if (pendingCamera) {
-      moveCamera(pendingCamera, false);
+    if (latestCameraRef.current) {
+      moveCamera(latestCameraRef.current, false);
     }
+  }
+
+  function handleCameraChange(camera: MapCamera): void {
+    if (isReadyRef.current) {
+      latestCameraRef.current = camera;
+    }
+    onCameraChange?.(camera);
   }
 
   useImperativeHandle(ref, () => ({
@@ -75,7 +80,7 @@ export function NativeMapView({
           showsPointsOfInterests={false}
           onMapReady={handleMapReady}
           onRegionChangeComplete={region =>
-            onCameraChange?.(mapEngine.convertRegionToCamera(region, size))
+            handleCameraChange(mapEngine.convertRegionToCamera(region, size))
           }
           onPanDrag={() => onPan?.()}
           onMarkerPress={({nativeEvent}) => onMarkerPress?.(nativeEvent.id)}
