@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import {PermissionsAndroid, Platform} from 'react-native';
+import {AppState, PermissionsAndroid, Platform} from 'react-native';
 
 import {createLocationService} from './location';
 
@@ -116,6 +116,31 @@ function defineIosTests() {
 }
 
 function defineAndroidTests() {
+  function focusWindow() {
+    AppState.addEventListener.mock.calls
+      .filter(([eventName]) => eventName === 'focus')
+      .forEach(([, listener]) => listener());
+  }
+
+  test('restarts on focus after location was switched off', async () => {
+    await startWatch();
+    Geolocation.watchPosition.mock.lastCall[1](
+      buildError(2, 'No location provider available.'),
+    );
+
+    focusWindow();
+
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+  });
+
+  test('keeps a working watch on focus', async () => {
+    await startWatch();
+
+    focusWindow();
+
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+  });
+
   test('watches once the prompt is accepted', async () => {
     grantedPermissions = [];
     PermissionsAndroid.requestMultiple.mockImplementation(async names => {

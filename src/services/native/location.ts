@@ -2,7 +2,7 @@ import Geolocation, {
   type GeolocationError,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
-import {PermissionsAndroid, Platform} from 'react-native';
+import {AppState, PermissionsAndroid, Platform} from 'react-native';
 
 import type {
   LocationFailure,
@@ -81,6 +81,33 @@ function createIosLocationService(): LocationService {
   };
 }
 
+/**
+ * A watch that finds location switched off never resumes, and switching it on
+ * in Quick Settings changes the window's focus but not the app's state.
+ */
+function startResumingWatch(listener: LocationListener): Unsubscribe {
+  let areServicesOff = false;
+  const recordingListener: LocationListener = {
+    onFix: listener.onFix,
+    onFailure(failure) {
+      areServicesOff = failure === 'servicesOff';
+      listener.onFailure(failure);
+    },
+  };
+  let stopWatch = startWatch(recordingListener);
+  const subscription = AppState.addEventListener('focus', () => {
+    if (areServicesOff) {
+      areServicesOff = false;
+      stopWatch();
+      stopWatch = startWatch(recordingListener);
+    }
+  });
+  return () => {
+    subscription.remove();
+    stopWatch();
+  };
+}
+
 function createAndroidLocationService(): LocationService {
   const {ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION} =
     PermissionsAndroid.PERMISSIONS;
@@ -111,7 +138,7 @@ function createAndroidLocationService(): LocationService {
       let stopWatch: Unsubscribe | undefined;
       obtainPermission().then(isGranted => {
         if (isActive && isGranted) {
-          stopWatch = startWatch(listener);
+          stopWatch = startResumingWatch(listener);
         } else if (isActive) {
           listener.onFailure('denied');
         }
