@@ -42,7 +42,7 @@ export function Chip({
         )}
         <Text
           className={mergeClasses(
-            'font-medium text-label',
+            'shrink font-medium text-label',
             isSelected && 'text-background',
           )}>
           {label}

@@ -19,7 +19,7 @@ import {
   convertCoordinatesToPoint,
   convertPointToCoordinates,
 } from '@/domain/mercator';
-import {useUserLocation} from '@/hooks/useUserLocation';
+import {useRecentFix} from '../hooks/useRecentFix';
 import {SHADOWS} from '@/theme/shadows';
 
 import {DraggableMarker} from '../components/DraggableMarker';
@@ -29,7 +29,7 @@ import type {RestroomFormValues} from '../restroomFormValues';
 const MAP_HEIGHT = 208;
 
 export function LocationSection() {
-  const {fix} = useUserLocation();
+  const fix = useRecentFix();
   const size = {width: useWindowDimensions().width, height: MAP_HEIGHT};
   const type = useWatch<RestroomFormValues, 'type'>({name: 'type'});
   const placement = useMarkerPlacement(useAtomValue(lastCameraAtom));
@@ -73,12 +73,12 @@ export function LocationSection() {
           />
         )}
         <View
-          className={`pointer-events-none absolute left-5 top-2.5 flex-row items-center gap-1.5 rounded-full px-3 py-1 ${FLOATING_SURFACE_CLASS}`}
+          className={`pointer-events-none absolute left-5 top-2.5 max-w-[88%] flex-row items-center gap-1.5 rounded-full px-3 py-1 ${FLOATING_SURFACE_CLASS}`}
           style={SHADOWS.control}>
           <Icon source={Move} size={14} />
           <Text
             maxFontSizeMultiplier={1.3}
-            className="font-semibold text-caption">
+            className="shrink font-semibold text-caption">
             {placement.instruction}
           </Text>
         </View>
