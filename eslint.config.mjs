@@ -41,7 +41,10 @@ export default defineConfig(
     languageOptions: {globals: globals.node},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
-  {files: ['server/**/*.js', 'dev/public/*.js'], languageOptions: {globals: globals.browser}},
+  {
+    files: ['server/**/*.js', 'dev/public/*.js'],
+    languageOptions: {globals: globals.browser},
+  },
   {
     files: ['{src,dev,test}/**/*.{ts,tsx}'],
     plugins: {'react-hooks': reactHooks},
