@@ -88,9 +88,11 @@ async def exercise_private_routes(server, smtp_server):
     await client.get("/restrooms", params={"lat": LAT, "lng": LNG, "radius": 1000})
     await client.get(f"/unknown/{EMAIL}")
     pin = {"type": "portable", "lat": float(LAT), "lng": float(LNG)}
-    assert (await client.post("/restrooms", json=pin, headers=headers)).status_code == 500
     polar_pin = pin | {"lat": float(LAT_WITHOUT_TIME_ZONE), "lng": 0, "hours": "24/7"}
-    await client.post("/restrooms", json=polar_pin, headers=headers)
+    # Uvicorn closes a connection after a 500, so the client must not reuse it.
+    headers["Connection"] = "close"
+    for body in (pin, polar_pin):
+        assert (await client.post("/restrooms", json=body, headers=headers)).status_code == 500
     socket = await EventSocket.open(server.url)
     await socket.send_message("authenticate", accessToken=tokens["accessToken"])
     await socket.send_message("subscribe", areas=[pin])
