@@ -2,10 +2,12 @@
 
 from sqlalchemy import text
 
+from loopin.database import SessionFactory
+
 PUBLIC = "deleted_at IS NULL AND visibility = 'visible'"
 
 
-def build_vote_query(column):
+def build_vote_query(column: str) -> str:
     return (
         f"SELECT count(*) FILTER (WHERE {column} IN ('yes', 'free'))"
         f" - count(*) FILTER (WHERE {column} IN ('no', 'paid'))"
@@ -40,7 +42,7 @@ QUERY_BY_TOTAL = {
 }
 
 
-async def list_inconsistent_totals(session_factory):
+async def list_inconsistent_totals(session_factory: SessionFactory) -> list[str]:
     """Return the name of each total that differs from its rows anywhere in the database."""
     inconsistent_totals = []
     async with session_factory() as session:
