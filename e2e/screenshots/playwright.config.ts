@@ -10,10 +10,13 @@ const VIEWPORTS = [
 
 export default defineConfig<TestOptions>(BASE_CONFIG, {
   use: {seed: 'sample', deviceScaleFactor: 2},
-  projects: (['light', 'dark'] as const).flatMap(colorScheme =>
-    VIEWPORTS.map(viewport => ({
-      name: `${colorScheme}-${viewport.width}`,
-      use: {colorScheme, viewport},
-    })),
-  ),
+  projects: [
+    ...(['light', 'dark'] as const).flatMap(colorScheme =>
+      VIEWPORTS.map(viewport => ({
+        name: `${colorScheme}-${viewport.width}`,
+        use: {colorScheme, viewport},
+      })),
+    ),
+    {name: 'large-text-390', use: {textScale: 2}},
+  ],
 });

@@ -3,6 +3,7 @@ import {type ConsoleMessage, test as baseTest, expect} from '@playwright/test';
 import {Api, type Seed} from './Api';
 import {Phone} from './Phone';
 import {captureScreenshot} from './captureScreenshot';
+import {scaleText} from './scaleText';
 import {type Servers, startServers} from './startServers';
 
 export {expect};
@@ -10,6 +11,7 @@ export {expect};
 export interface TestOptions {
   /** What the database holds when the test starts. */
   seed: Seed;
+  textScale: number;
 }
 
 interface TestFixtures {
@@ -32,6 +34,7 @@ export const test = baseTest.extend<
   {servers: Servers}
 >({
   seed: ['none', {option: true}],
+  textScale: [1, {option: true}],
 
   servers: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
@@ -54,7 +57,8 @@ export const test = baseTest.extend<
     {auto: true},
   ],
 
-  page: async ({page}, use) => {
+  page: async ({page, textScale}, use) => {
+    await scaleText(page, textScale);
     const consoleErrors: string[] = [];
     page.on('pageerror', error =>
       consoleErrors.push(error.stack ?? error.message),
