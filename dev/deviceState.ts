@@ -17,6 +17,8 @@ export interface DeviceState {
   isAirplaneMode: boolean;
   areNotificationsAllowed: boolean;
   hasMapsApp: boolean;
+  /** Read at launch. */
+  fontScale: number;
   watchStatus: WatchLinkStatus;
   lastOpenedLink: string | null;
   notifications: LocalNotification[];
@@ -34,6 +36,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   isAirplaneMode: false,
   areNotificationsAllowed: true,
   hasMapsApp: true,
+  fontScale: 1,
   watchStatus: 'ready',
   lastOpenedLink: null,
   notifications: [],

@@ -73,6 +73,14 @@ export function ControlPanel({onRestart}: {onRestart: () => void}) {
           value={state.hasMapsApp}
           onChange={hasMapsApp => updateDeviceState({hasMapsApp})}
         />
+        <SwitchField
+          label="Text at 200%"
+          value={state.fontScale > 1}
+          onChange={isLarge => {
+            updateDeviceState({fontScale: isLarge ? 2 : 1});
+            onRestart();
+          }}
+        />
         <SelectField
           label="Watch"
           value={state.watchStatus}

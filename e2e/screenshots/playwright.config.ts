@@ -17,6 +17,6 @@ export default defineConfig<TestOptions>(BASE_CONFIG, {
         use: {colorScheme, viewport},
       })),
     ),
-    {name: 'large-text-390', use: {textScale: 2}},
+    {name: 'large-text-390', use: {fontScale: 2}},
   ],
 });

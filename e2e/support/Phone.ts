@@ -29,7 +29,10 @@ function addKeyPrefix(prefix: string, items: Record<string, string>) {
 
 /** Does what the preview's control panel does. */
 export class Phone {
-  constructor(private readonly page: Page) {}
+  constructor(
+    private readonly page: Page,
+    private readonly fontScale: number,
+  ) {}
 
   async launch({
     user,
@@ -37,7 +40,7 @@ export class Phone {
     ...state
   }: LaunchOptions = {}): Promise<void> {
     await this.quitApp();
-    await this.updateState(state);
+    await this.updateState({fontScale: this.fontScale, ...state});
     if (user !== undefined) {
       const {tokens, client: _client, ...me} = user;
       const session = createStoredSession(tokens, me);

@@ -3,7 +3,6 @@ import {type ConsoleMessage, test as baseTest, expect} from '@playwright/test';
 import {Api, type Seed} from './Api';
 import {Phone} from './Phone';
 import {captureScreenshot} from './captureScreenshot';
-import {scaleText} from './scaleText';
 import {type Servers, startServers} from './startServers';
 
 export {expect};
@@ -11,7 +10,7 @@ export {expect};
 export interface TestOptions {
   /** What the database holds when the test starts. */
   seed: Seed;
-  textScale: number;
+  fontScale: number;
 }
 
 interface TestFixtures {
@@ -34,7 +33,7 @@ export const test = baseTest.extend<
   {servers: Servers}
 >({
   seed: ['none', {option: true}],
-  textScale: [1, {option: true}],
+  fontScale: [1, {option: true}],
 
   servers: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
@@ -57,8 +56,7 @@ export const test = baseTest.extend<
     {auto: true},
   ],
 
-  page: async ({page, textScale}, use) => {
-    await scaleText(page, textScale);
+  page: async ({page}, use) => {
     const consoleErrors: string[] = [];
     page.on('pageerror', error =>
       consoleErrors.push(error.stack ?? error.message),
@@ -72,7 +70,7 @@ export const test = baseTest.extend<
     expect(consoleErrors, 'console errors').toEqual([]);
   },
 
-  phone: ({page}, use) => use(new Phone(page)),
+  phone: ({page, fontScale}, use) => use(new Phone(page, fontScale)),
 
   capture: ({page}, use, {project}) =>
     use(name =>

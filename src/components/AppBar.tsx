@@ -35,6 +35,7 @@ export function AppBar({
       <Text
         role="heading"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
         className={mergeClasses(
           'flex-1 pr-2 font-semibold text-section',
           isOnHero && 'text-on-hero',

@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {View} from 'react-native';
@@ -8,6 +9,14 @@ import {TONES, type Tone} from '@/theme/tones';
 
 import {Icon, type IconSource} from './Icon';
 import {Text} from './Text';
+
+const DEFAULT_ICONS: Record<Tone, IconSource> = {
+  neutral: Info,
+  primary: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: TriangleAlert,
+};
 
 interface NoticeProps {
   message: string;
@@ -21,7 +30,7 @@ interface NoticeProps {
 export function Notice({
   message,
   tone = 'neutral',
-  icon = tone === 'warning' || tone === 'danger' ? TriangleAlert : Info,
+  icon = DEFAULT_ICONS[tone],
   isAlert = false,
   className,
 }: NoticeProps) {

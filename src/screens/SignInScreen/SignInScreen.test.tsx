@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {USER_ID} from '@test/builders';
 import {pressButton} from '@test/controls';
+import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {buildTokenPair} from '@test/fakeServer';
 import {renderApp} from '@test/renderApp';
 
@@ -67,4 +68,11 @@ it('finishes without a new code when the profile request failed', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('trail_runner')).toBeOnTheScreen();
+});
+
+it('labels every control', async () => {
+  await renderSignIn();
+  await emitWebViewEvent('error');
+
+  expectAccessibleControls();
 });

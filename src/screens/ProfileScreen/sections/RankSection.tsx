@@ -18,7 +18,10 @@ export function RankSection({me}: {me: Me}) {
           <RankBadge rankId={rank.id} size={56} />
         </View>
         <View className="flex-1">
-          <Text className="font-bold text-headline text-on-hero">
+          <Text
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="font-bold text-headline text-on-hero">
             {me.displayName ?? 'No name yet'}
           </Text>
           <Text className="text-prose text-on-hero">

@@ -28,7 +28,7 @@ interface AttributeTileProps {
   /** Where the value comes from, or the invitation to report it. */
   caption: string | null;
   onPress?: () => void;
-  className?: string;
+  isFullWidth: boolean;
 }
 
 export function AttributeTile({
@@ -37,7 +37,7 @@ export function AttributeTile({
   value,
   caption,
   onPress,
-  className,
+  isFullWidth,
 }: AttributeTileProps) {
   const [tone, valueIcon] = VALUE_STYLES[value];
   const {backgroundClass, textClass, iconColor} = TONES[tone];
@@ -49,27 +49,44 @@ export function AttributeTile({
       aria-label={`${label}: ${valueLabel}${caption ? `. ${caption}` : ''}`}
       {...(onPress ? {onPress} : {role: 'group'})}
       className={mergeClasses(
-        'justify-between gap-1.5 rounded-tile p-2.5',
+        'rounded-tile',
+        isFullWidth
+          ? 'flex-row items-center gap-2.5 py-2.5 pl-3 pr-8'
+          : 'flex-1 gap-1.5 p-2.5',
         backgroundClass,
-        className,
       )}>
-      <View className="gap-1.5">
-        <View className="flex-row items-center justify-between">
-          <Icon source={icon} size={24} color={iconColor} />
-          {onPress && <Icon source={ChevronRight} size={16} color="primary" />}
-        </View>
-        <Text className="text-meta">{label}</Text>
-        <View className="-mt-1 flex-row flex-wrap items-center gap-x-1">
-          <Icon source={valueIcon} size={15} color={iconColor} />
-          <Text className={mergeClasses('font-bold text-prose', textClass)}>
-            {valueLabel}
+      <Icon source={icon} size={24} color={iconColor} />
+      <View className={isFullWidth ? 'flex-1' : 'gap-1'}>
+        <View
+          className={
+            isFullWidth
+              ? 'flex-row flex-wrap items-center justify-between gap-x-3'
+              : 'gap-0.5'
+          }>
+          <Text className={isFullWidth ? 'text-label' : 'text-meta'}>
+            {label}
           </Text>
+          <View className="flex-row flex-wrap items-center gap-x-1">
+            <Icon source={valueIcon} size={15} color={iconColor} />
+            <Text className={mergeClasses('font-bold text-prose', textClass)}>
+              {valueLabel}
+            </Text>
+          </View>
         </View>
+        {caption && (
+          <Text className="font-semibold text-caption text-primary">
+            {caption}
+          </Text>
+        )}
       </View>
-      {caption && (
-        <Text className="font-semibold text-caption text-primary">
-          {caption}
-        </Text>
+      {onPress && (
+        <View
+          className={mergeClasses(
+            'absolute right-2.5',
+            !isFullWidth && 'top-3.5',
+          )}>
+          <Icon source={ChevronRight} size={16} color="primary" />
+        </View>
       )}
     </Container>
   );

@@ -2,10 +2,11 @@ import Accessibility from 'lucide-react-native/icons/accessibility';
 import Baby from 'lucide-react-native/icons/baby';
 import Coins from 'lucide-react-native/icons/coins';
 import {useState} from 'react';
-import {View, useWindowDimensions} from 'react-native';
+import {View} from 'react-native';
 
 import type {IconSource} from '@/components/Icon';
 import {ATTRIBUTE_VALUE_LABELS, type AttributeName} from '@/domain/attributes';
+import {useIsNarrowLayout} from '@/hooks/useIsNarrowLayout';
 import {useRequireContributor} from '@/hooks/useRequireContributor';
 
 import type {SectionProps} from '../SectionProps';
@@ -18,16 +19,13 @@ const TILES: {name: AttributeName; label: string; icon: IconSource}[] = [
   {name: 'fee', label: 'Fee', icon: Coins},
 ];
 
-/** Above it, three tiles in a row would break their words. */
-const MAX_ROW_FONT_SCALE = 1.3;
-
 export function AttributesSection({
   restroom,
   detail,
   viewer,
   isOwner,
 }: SectionProps) {
-  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
+  const isNarrow = useIsNarrowLayout();
   const requireContributor = useRequireContributor();
   const [askedName, setAskedName] = useState<AttributeName | null>(null);
 
@@ -45,7 +43,7 @@ export function AttributesSection({
   }
 
   return (
-    <View className={isRow ? 'flex-row gap-2' : 'gap-2'}>
+    <View className={isNarrow ? 'gap-1.5' : 'flex-row gap-2'}>
       {TILES.map(({name, ...tile}) => {
         const caption = getCaption(name);
         return (
@@ -54,7 +52,7 @@ export function AttributesSection({
             {...tile}
             value={restroom[name]}
             caption={caption}
-            className={isRow ? 'flex-1' : undefined}
+            isFullWidth={isNarrow}
             onPress={
               caption === null || isOwner
                 ? undefined

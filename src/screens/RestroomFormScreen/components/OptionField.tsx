@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
+import {useIsNarrowLayout} from '@/hooks/useIsNarrowLayout';
 import {mergeClasses} from '@/theme/mergeClasses';
 
 import type {RestroomFormValues} from '../restroomFormValues';
@@ -33,6 +34,7 @@ export function OptionField<Name extends OptionFieldName>({
   options,
 }: OptionFieldProps<Name>) {
   const {field} = useController<RestroomFormValues, OptionFieldName>({name});
+  const hasTwoColumns = useIsNarrowLayout() || options.length % 2 === 0;
   return (
     <View className="gap-2">
       <Text className="font-semibold text-label">{label}</Text>
@@ -51,7 +53,7 @@ export function OptionField<Name extends OptionFieldName>({
               onPress={() => field.onChange(option.value)}
               className={mergeClasses(
                 'grow flex-row flex-wrap content-center items-center justify-center gap-x-1 rounded-tile border-[1.5px] px-1 py-2',
-                options.length % 2 === 0 ? 'basis-2/5' : 'basis-1/4',
+                hasTwoColumns ? 'basis-2/5' : 'basis-1/4',
                 isSelected
                   ? 'border-primary bg-primary-subtle'
                   : 'border-border',
