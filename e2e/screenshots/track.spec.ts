@@ -18,6 +18,9 @@ test('route import and timeline', async ({page, capture}) => {
   await page.getByRole('checkbox', {name: 'Changing table'}).click();
   await capture('track-filtered');
 
+  await page.getByText(/^No restroom from/).scrollIntoViewIfNeeded();
+  await capture('track-gap');
+
   await page.getByRole('button', {name: 'Remove route'}).click();
   await capture('track-remove');
 });

@@ -1,6 +1,7 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Baby from 'lucide-react-native/icons/baby';
 import Ban from 'lucide-react-native/icons/ban';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -13,8 +14,9 @@ import {mergeClasses} from '@/theme/mergeClasses';
 
 import {Badge, type BadgeProps} from './Badge';
 
-const BADGES = {
+export const BADGES = {
   pending: {label: 'Pending', icon: RefreshCw},
+  hidden: {label: 'Hidden from others', tone: 'warning', icon: EyeOff},
   gone: {label: 'Reported gone', tone: 'danger', icon: Ban},
   locked: {label: 'Reported locked', tone: 'warning', icon: Lock},
   customers: {label: 'Customers only', tone: 'warning', icon: Store},
@@ -26,13 +28,14 @@ const BADGES = {
   changingTable: {label: 'Changing table', tone: 'primary', icon: Baby},
 } satisfies Record<string, BadgeProps>;
 
-/** Returns the badges for what may keep the user out, and for an unsent pin. */
+/** Returns the badges for what may keep the user out, and for an unsent or hidden pin. */
 export function listStatusBadges(
   restroom: KnownRestroom,
   now: number,
 ): BadgeProps[] {
   return [
     restroom.isPending === true && BADGES.pending,
+    restroom.status === 'hidden' && BADGES.hidden,
     restroom.status === 'reportedGone' && BADGES.gone,
     isReportedLocked(restroom, now) && BADGES.locked,
     restroom.accessRestriction === 'customers' && BADGES.customers,

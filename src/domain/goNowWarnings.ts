@@ -4,10 +4,10 @@ import type {LocationFix} from '@/services/LocationService';
 import type {KnownRestroom} from './KnownRestroom';
 import {formatDistance} from './distance';
 import {type RestroomFilters, matchesFilters} from './filters';
+import {isFixOld} from './fixAge';
 import {formatRelativeTime} from './relativeTime';
 import {isReportedLocked} from './verification';
 
-const MAX_FIX_AGE_MILLISECONDS = 5 * 60 * 1000;
 const MAX_FIX_ERROR_METERS = 200;
 
 export interface GoNowContext {
@@ -45,7 +45,7 @@ export function listGoNowWarnings(
         : `${restroom.goneReports} people say`;
     warnings.push(`${reporters} it’s gone.`);
   }
-  if (now - fix.timestamp > MAX_FIX_AGE_MILLISECONDS) {
+  if (isFixOld(fix, now)) {
     warnings.push(
       `Your location is from ${formatRelativeTime(fix.timestamp, now)}.`,
     );

@@ -1,7 +1,7 @@
 import type {Restroom} from '@/api/generated';
 import {type Area, containsArea, getDistanceMeters} from '@/domain/geometry';
 
-export const MAX_NEARBY_COUNT = 500;
+const MAX_NEARBY_COUNT = 500;
 
 /** The server measures on a slightly different Earth, so the rim is not trusted. */
 const COVERAGE_FACTOR = 0.99;

@@ -7,6 +7,7 @@ import {useDistanceUnits} from '@/hooks/useDistanceUnits';
 import {useMapCamera} from '@/hooks/useMapCamera';
 import {useRestroomMarkers} from '@/hooks/useRestroomMarkers';
 import type {SavedTrack} from '@/offline/restroomCache';
+import type {MapMarker} from '@/services/MapView';
 import {useTheme} from '@/theme/useTheme';
 
 import {
@@ -29,6 +30,17 @@ interface TrackMapSectionProps {
   trackPasses: TrackPasses;
   size: Size;
   onRestroomPress: (restroomId: string) => void;
+}
+
+function countRestrooms(markers: MapMarker[]): number {
+  return markers.reduce(
+    (total, {appearance}) =>
+      total +
+      (appearance.kind === 'cluster'
+        ? appearance.count
+        : Number(appearance.kind === 'pin')),
+    0,
+  );
 }
 
 export function TrackMapSection({
@@ -60,7 +72,7 @@ export function TrackMapSection({
 
   const isCrowded =
     camera.zoom < STREET_ZOOM &&
-    markers.length - trackMarkers.length > MAX_OVERVIEW_PIN_COUNT;
+    countRestrooms(markers) > MAX_OVERVIEW_PIN_COUNT;
 
   return (
     <View className="border-t border-border" style={{height: size.height}}>
