@@ -5,11 +5,9 @@ import {getMe, listNotes} from '@/api/generated';
 import {USER_POSITION} from '@test/builders';
 
 import type {TestUser} from './support/Api';
+import {getButton} from './support/controls';
+import {getMarker} from './support/finding';
 import {expect, test} from './support/fixtures';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 async function savePinName(page: Page, name: string) {
   await page.getByLabel('Name (optional)').fill(name);
@@ -20,10 +18,6 @@ async function savePinName(page: Page, name: string) {
 async function addPin(page: Page, name: string) {
   await getButton(page, 'Add a restroom').first().click();
   await savePinName(page, name);
-}
-
-function getMarker(page: Page, name: string) {
-  return page.getByTestId('map').getByRole('button', {name: new RegExp(name)});
 }
 
 async function getPoints({client}: TestUser) {

@@ -5,11 +5,6 @@ import type {RootStackParamList} from '@/navigation/routes';
 
 import {type RenderOptions, launch} from './launch';
 
-export {
-  renderHookWithProviders,
-  renderWithProviders,
-} from './renderWithProviders';
-
 type Route = {
   [Name in keyof RootStackParamList]: {
     name: Name;

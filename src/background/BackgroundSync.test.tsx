@@ -1,29 +1,16 @@
 import {act, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 
 import {FormSubmission} from '@/offline/FormSubmission';
 
 import {RANKS, buildRestroom, createId, formatTimestamp} from '@test/builders';
+import {changeAppState} from '@test/changeAppState';
 import {createTestEnvironment} from '@test/createTestEnvironment';
+import {FakePushService} from '@test/fakes/FakePushService';
 import {renderApp} from '@test/renderApp';
 import {buildNoteCreation, buildPinCreation} from '@test/sync/contributions';
 
 const restroom = buildRestroom({name: 'Market hall'});
 
-let appStateListeners;
-
-beforeEach(() => {
-  appStateListeners = new Set();
-  jest
-    .spyOn(AppState, 'addEventListener')
-    .mockImplementation((_type, listener) => {
-      appStateListeners.add(listener);
-      return {remove: () => appStateListeners.delete(listener)};
-    });
-});
-
-const setAppState = state =>
-  act(async () => appStateListeners.forEach(listener => listener(state)));
 const renderSignedIn = options =>
   renderApp({isSignedIn: true, restrooms: [restroom], ...options});
 const submit = ({dependencies}, contribution) =>
@@ -58,9 +45,9 @@ describe('the queue is replayed', () => {
     const app = await renderSignedIn();
     app.server.disconnect('createNote', {times: 1});
     await submitNote(app);
-    await setAppState('background');
+    await changeAppState('background');
 
-    await setAppState('active');
+    await changeAppState('active');
 
     expect(app.server.notes).toHaveLength(1);
   });
@@ -143,16 +130,16 @@ describe('live updates', () => {
   it('release the socket in the background', async () => {
     const {server} = await renderApp();
 
-    await setAppState('background');
+    await changeAppState('background');
 
     expect(server.sockets.filter(({isOpen}) => isOpen)).toEqual([]);
   });
 
   it('resume in the foreground', async () => {
     const {server} = await renderApp();
-    await setAppState('background');
+    await changeAppState('background');
 
-    await setAppState('active');
+    await changeAppState('active');
 
     expect(server.sockets.filter(({isOpen}) => isOpen)).toHaveLength(1);
   });
@@ -237,6 +224,28 @@ describe('push', () => {
     await emitNotification(environment.server, buildNotification());
 
     expect(await screen.findByText(/You got a high-five/)).toBeOnTheScreen();
+  });
+
+  it('shows a message in the app when the device fails to display it', async () => {
+    const {server, services} = await renderSignedIn();
+    services.notifications.displayNotification.mockRejectedValue(
+      new Error('display failed'),
+    );
+
+    await emitNotification(server, buildNotification());
+
+    expect(await screen.findByText(/You got a high-five/)).toBeOnTheScreen();
+  });
+
+  it('displays a message from a push service that the entry point hands in', async () => {
+    const environment = createTestEnvironment({isSignedIn: true});
+    const push = new FakePushService();
+    environment.services.push = push;
+    const {services} = await renderApp({environment});
+
+    await act(async () => push.send(buildNotification()));
+
+    expect(services.notifications.displayNotification).toHaveBeenCalledTimes(1);
   });
 
   it('opens the restroom when its notification is tapped', async () => {

@@ -1,3 +1,4 @@
+import {useAtomValue} from 'jotai';
 import {useEffect} from 'react';
 
 import {useAppDependencies} from '@/hooks/useAppDependencies';
@@ -9,10 +10,11 @@ import {pendingActionsAtom} from '@/offline/actionAtoms';
 
 /** Replays the queue at launch, on reconnect, on foreground and on sign-in. */
 export function useActionReplay(): void {
-  const {replayWorker, store} = useAppDependencies();
+  const {replayWorker} = useAppDependencies();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const {userId, isExpired} = useSession();
+  const hasPendingActions = useAtomValue(pendingActionsAtom).length > 0;
   const showToast = useToast();
 
   useEffect(() => {
@@ -27,8 +29,8 @@ export function useActionReplay(): void {
   }, [replayWorker, userId, isOnline, isForeground]);
 
   useEffect(() => {
-    if (isExpired && store.get(pendingActionsAtom).length > 0) {
+    if (isExpired && hasPendingActions) {
       showToast('Sign in again to send your saved changes.');
     }
-  }, [isExpired, store, showToast]);
+  }, [isExpired, hasPendingActions, showToast]);
 }

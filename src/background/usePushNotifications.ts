@@ -5,6 +5,11 @@ import {promotedAtAtom} from '@/atoms/promotedRankAtom';
 import {useAppDependencies} from '@/hooks/useAppDependencies';
 import {usePushService} from '@/hooks/usePushService';
 import {useToast} from '@/hooks/useToast';
+import type {
+  LocalNotification,
+  NotificationService,
+} from '@/services/NotificationService';
+import type {PushService} from '@/services/PushService';
 import {useServices} from '@/services/ServicesContext';
 
 /** A promotion message this soon after a promoting response is about the same promotion. */
@@ -14,6 +19,18 @@ function getNotificationUrl({restroomId}: Notification): string {
   return restroomId === null
     ? 'loopin://profile'
     : `loopin://restrooms/${restroomId}`;
+}
+
+async function displayIfPermitted(
+  push: PushService,
+  notifications: NotificationService,
+  notification: LocalNotification,
+): Promise<boolean> {
+  const isPermitted = await push.register();
+  if (isPermitted) {
+    await notifications.displayNotification(notification);
+  }
+  return isPermitted;
 }
 
 /** Displays each push message as a notification, or as a toast without permission. */
@@ -35,10 +52,15 @@ export function usePushNotifications(): void {
             return;
           }
         }
-        if (await push.register()) {
-          const url = getNotificationUrl(message);
-          await notifications.displayNotification({id, title, body, url});
-        } else {
+        const url = getNotificationUrl(message);
+        // The message is already acknowledged, so a device error must not lose it.
+        const isDisplayed = await displayIfPermitted(push, notifications, {
+          id,
+          title,
+          body,
+          url,
+        }).catch(() => false);
+        if (!isDisplayed) {
           showToast(`${title}. ${body}`, 'points');
         }
       }),

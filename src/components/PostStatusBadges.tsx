@@ -1,17 +1,6 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-
 import type {KnownNote} from '@/offline/applyPendingPosts';
 
-import type {BadgeProps} from './Badge';
-import {RestroomBadges} from './RestroomBadges';
-
-const PENDING_BADGE: BadgeProps = {label: 'Pending', icon: RefreshCw};
-const HIDDEN_BADGE: BadgeProps = {
-  label: 'Hidden from others',
-  tone: 'warning',
-  icon: EyeOff,
-};
+import {BADGES, RestroomBadges} from './RestroomBadges';
 
 export function PostStatusBadges({
   post,
@@ -19,8 +8,8 @@ export function PostStatusBadges({
   post: Pick<KnownNote, 'status' | 'isPending'>;
 }) {
   const badges = [
-    post.isPending === true && PENDING_BADGE,
-    post.status === 'hidden' && HIDDEN_BADGE,
+    post.isPending === true && BADGES.pending,
+    post.status === 'hidden' && BADGES.hidden,
   ];
   return <RestroomBadges badges={badges.filter(badge => badge !== false)} />;
 }

@@ -9,7 +9,7 @@ export interface DiscardGuard {
   isConfirming: boolean;
   confirmDiscard(): void;
   cancelDiscard(): void;
-  /** Runs `navigate` without the question, unless the form has closed already. */
+  /** Runs `navigate` without the question, once the form is the top screen. */
   leaveForm(navigate: () => void): void;
 }
 
@@ -43,10 +43,16 @@ export function useDiscardGuard(
       }
     },
     leaveForm: navigate => {
+      isLeaving.current = true;
       if (navigation.isFocused()) {
-        isLeaving.current = true;
         navigate();
+        return;
       }
+      // Left open under a notification's screen, the form would invite a second save.
+      const unsubscribe = navigation.addListener('focus', () => {
+        unsubscribe();
+        navigate();
+      });
     },
   };
 }

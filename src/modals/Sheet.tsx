@@ -110,7 +110,7 @@ function SheetBackground({style}: BottomSheetBackgroundProps) {
   );
 }
 
-export function SheetHandle() {
+function SheetHandle() {
   return (
     <View className="items-center pb-1 pt-2">
       <View className="h-1 w-9 rounded-full bg-border-strong opacity-50" />

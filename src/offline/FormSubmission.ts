@@ -29,10 +29,12 @@ export class FormSubmission {
     return this.resultPromise;
   }
 
+  /** An attempt in flight cannot be recalled, so the queue takes over its result. */
   discard(): void {
-    if (this.uncertainAction !== null) {
-      this.queue.withdraw(this.uncertainAction);
-      this.reset();
+    if (this.resultPromise === null) {
+      this.withdrawUncertainAction();
+    } else {
+      this.release();
     }
   }
 
@@ -45,7 +47,7 @@ export class FormSubmission {
 
   private async attempt(contribution: Contribution): Promise<SubmitResult> {
     if (this.uncertainAction && !canAmend(this.uncertainAction, contribution)) {
-      this.discard();
+      this.withdrawUncertainAction();
     }
     const action = this.queue.createAction(contribution, this.actionId);
     this.actionId = action.id;
@@ -56,6 +58,13 @@ export class FormSubmission {
       this.reset();
     }
     return result;
+  }
+
+  private withdrawUncertainAction(): void {
+    if (this.uncertainAction !== null) {
+      this.queue.withdraw(this.uncertainAction);
+      this.reset();
+    }
   }
 
   private reset(): void {

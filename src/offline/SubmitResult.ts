@@ -2,6 +2,8 @@ import type {ApiError} from '@/api/generated';
 
 import type {ActionResponse} from './sendAction';
 
+export const QUEUED_MESSAGE = 'Saved on this phone. We’ll send it when we can.';
+
 /** The outcome of a contribution's first attempt. `message` is worded for users. */
 export type SubmitResult =
   | {status: 'sent'; recordId: string; response: ActionResponse}

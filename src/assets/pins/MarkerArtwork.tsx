@@ -47,7 +47,7 @@ export function getMarkerLayout(appearance: MarkerAppearance): MarkerLayout {
     .otherwise(() => ({width: 24, height: 24, anchor: CENTER, zIndex: 3}));
 }
 
-export function formatClusterCount(count: number): string {
+function formatClusterCount(count: number): string {
   return count > MAX_EXACT_CLUSTER_COUNT
     ? `${MAX_EXACT_CLUSTER_COUNT}+`
     : String(count);

@@ -5,11 +5,10 @@ import {View} from 'react-native';
 
 import {formatRestroomName} from '@/domain/restroomName';
 import type {TextRule} from '@/domain/textRules';
-import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useFailedAction} from '@/hooks/useFailedAction';
 import {useFormSubmission} from '@/hooks/useFormSubmission';
 import {useKnownRestroom} from '@/hooks/useKnownRestroom';
-import {useToast} from '@/hooks/useToast';
+import {useSubmissionGuard} from '@/hooks/useSubmissionGuard';
 import {DiscardSheet} from '@/modals/DiscardSheet';
 import type {Contribution} from '@/offline/PendingAction';
 
@@ -38,23 +37,18 @@ interface PostFormProps {
 /** The form for a note or a story. */
 export function PostForm(props: PostFormProps) {
   const navigation = useNavigation();
-  const showToast = useToast();
   const restroom = useKnownRestroom(props.restroomId);
   const payload = useFailedAction(props.failedActionId)?.payload;
   const {control, handleSubmit, formState} = useForm({
     defaultValues: {text: payload && 'text' in payload ? payload.text : ''},
   });
   const submission = useFormSubmission(props.failedActionId);
-  const guard = useDiscardGuard(formState.isDirty, submission.discard);
+  const guard = useSubmissionGuard(formState.isDirty, submission);
 
   const submitPost = handleSubmit(({text}) =>
     submission.submit(props.createContribution(text.trim()), {
-      onAccepted: (_recordId, isSent) => {
-        if (isSent && props.successMessage) {
-          showToast(props.successMessage, 'success');
-        }
-        guard.leaveForm(navigation.goBack);
-      },
+      successMessage: props.successMessage,
+      onAccepted: () => guard.leaveForm(navigation.goBack),
     }),
   );
 

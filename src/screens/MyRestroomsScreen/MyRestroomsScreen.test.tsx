@@ -31,6 +31,14 @@ it('does not claim that there are no pins while offline', async () => {
   ).toBeOnTheScreen();
 });
 
+it('marks a hidden pin', async () => {
+  await renderMyRestrooms({
+    restrooms: [buildRestroom({createdBy: USER_ID, status: 'hidden'})],
+  });
+
+  expect(await screen.findByText('Hidden from others')).toBeOnTheScreen();
+});
+
 it('labels every control', async () => {
   await renderMyRestrooms();
   await screen.findByText('Trailhead');

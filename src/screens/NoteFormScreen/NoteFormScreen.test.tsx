@@ -1,6 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {buildRestroom} from '@test/builders';
+import {USER_ID, buildRestroom} from '@test/builders';
 import {fillField, pressButton} from '@test/controls';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {renderApp} from '@test/renderApp';
@@ -59,6 +59,47 @@ it('shows the reason for a refusal', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText(/reached the limit/)).toBeOnTheScreen();
+});
+
+it('keeps a note whose form is closed while it is being sent', async () => {
+  const {server} = await renderForm('Bring paper.');
+  server.hang('createNote');
+  await pressButton('Save');
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
+it('closes on return when another screen covered it as the note was sent', async () => {
+  const {server, services} = await renderForm('Bring paper.');
+  server.hang('createNote');
+  await pressButton('Save');
+  act(() => services.notifications.emitPress('loopin://profile'));
+  await act(async () => server.restore());
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Bring paper.')).toBeOnTheScreen();
+});
+
+it('asks for sign-in when a note is saved after the session expired', async () => {
+  const {dependencies} = await renderForm('Bring paper.');
+  act(() => dependencies.sessionManager.expireSession(USER_ID));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/Sign in again/)).toBeOnTheScreen();
+});
+
+it('says why a note cannot be saved after sign-out', async () => {
+  const {dependencies} = await renderForm('Bring paper.');
+  await act(() => dependencies.sessionManager.endSession());
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/been signed out/)).toBeOnTheScreen();
 });
 
 it('labels every control', async () => {

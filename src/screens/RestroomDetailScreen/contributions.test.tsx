@@ -1,4 +1,6 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {failedActionsAtom} from '@/offline/actionAtoms';
 
 import {
   USER_ID,
@@ -10,6 +12,7 @@ import {
 } from '@test/builders';
 import {pressButton, pressControl} from '@test/controls';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
+import {FakeApiError} from '@test/fakeServer';
 import {renderApp} from '@test/renderApp';
 
 const restroomId = createId();
@@ -61,6 +64,31 @@ it('removes an own rating', async () => {
   await pressButton('Remove my rating');
 
   await expectRequests(server, 'deleteRating', [{path: {id: restroomId}}]);
+});
+
+it('leaves the removal of a rating to the queue after a server error', async () => {
+  const {server} = await renderDetail({viewer: buildViewer({stars: 3})});
+  server.fail('deleteRating');
+
+  await pressButton('Rate');
+  await pressButton('Remove my rating');
+
+  expect(await screen.findByText(/Saved on this phone/)).toBeOnTheScreen();
+});
+
+it('keeps a verification that is refused after its sheet was closed', async () => {
+  const {server, dependencies} = await renderDetail();
+  server.hang('verifyRestroom');
+  server.override('verifyRestroom', () => {
+    throw new FakeApiError(429, 'rate_limited');
+  });
+  await pressButton('Verify');
+  await pressButton(/^Submit/);
+  await pressButton('Close');
+
+  await act(async () => server.restore());
+
+  expect(dependencies.store.get(failedActionsAtom)).toHaveLength(1);
 });
 
 it('deletes an own note after a confirmation', async () => {

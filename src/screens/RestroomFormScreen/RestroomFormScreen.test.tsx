@@ -8,8 +8,10 @@ import {
   positionAt,
 } from '@test/builders';
 import {fillField, pressButton, pressControl} from '@test/controls';
+import {createTestEnvironment} from '@test/createTestEnvironment';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {FakeApiError} from '@test/fakeServer';
+import {HOUR_MS} from '@test/openingSchedules';
 import {renderApp} from '@test/renderApp';
 
 const NAME_LABEL = 'Name (optional)';
@@ -89,6 +91,18 @@ it('places the pin at a fix that arrives after the form opens', async () => {
   expect(await getSavedBody(server)).toMatchObject(positionAt(70));
 });
 
+it('does not place the pin at an old fix', async () => {
+  const {server, services} = await renderForm({location: 'pending'});
+
+  act(() =>
+    services.location.emitFix(USER_POSITION, {timestamp: Date.now() - HOUR_MS}),
+  );
+  act(() => services.location.emitFix(positionAt(3000)));
+  await pressButton('Save');
+
+  expect(await getSavedBody(server)).toMatchObject(positionAt(3000));
+});
+
 it('requires manual placement when location is denied', async () => {
   await renderForm({location: 'denied'});
 
@@ -128,6 +142,22 @@ it('saves a duplicate on "Add anyway"', async () => {
   expect(await getSavedBody(server)).toMatchObject({allowDuplicate: true});
 });
 
+it('does not ask about the duplicate again on Retry', async () => {
+  const server = await saveBesideDuplicate(buildRestroom());
+  await screen.findByRole('button', {name: 'Add anyway'});
+  server.fail('createRestroom', {times: 1});
+  await pressButton('Add anyway');
+
+  await pressButton('Retry');
+
+  await waitFor(() =>
+    expect(server.getRequests('createRestroom')).toHaveLength(3),
+  );
+  expect(server.getRequests('createRestroom')[2].body.allowDuplicate).toBe(
+    true,
+  );
+});
+
 it('verifies the other pin on "Verify existing"', async () => {
   const existingRestroom = buildRestroom();
   const server = await saveBesideDuplicate(existingRestroom);
@@ -163,6 +193,17 @@ it('closes when the user confirms the discard', async () => {
   ).toBeOnTheScreen();
 });
 
+it('asks before closing on a failed save, even with no field changed', async () => {
+  const {server} = await renderForm();
+  server.fail('createRestroom');
+  await pressButton('Save');
+  await screen.findByRole('button', {name: 'Retry'});
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('sends only the changed fields of an edit', async () => {
   const restroom = buildRestroomDetail({
     name: 'Old name',
@@ -174,6 +215,31 @@ it('sends only the changed fields of an edit', async () => {
     restrooms: [restroom],
     route: {name: 'RestroomForm', params: {restroomId: restroom.id}},
   });
+
+  await fillField(NAME_LABEL, 'New name');
+  await pressButton('Save');
+
+  expect(await getSavedBody(server, 'updateRestroom')).toEqual({
+    name: 'New name',
+  });
+});
+
+it('does not adopt the answers of visitors when the detail arrives after the form opens', async () => {
+  const restroom = buildRestroomDetail({
+    createdBy: USER_ID,
+    fee: 'free',
+    visitorReportedAttributes: ['fee'],
+  });
+  const environment = createTestEnvironment({
+    isSignedIn: true,
+    restrooms: [restroom],
+  });
+  environment.server.hang('getRestroom');
+  const {server} = await renderForm({
+    environment,
+    route: {name: 'RestroomForm', params: {restroomId: restroom.id}},
+  });
+  await act(async () => server.restore());
 
   await fillField(NAME_LABEL, 'New name');
   await pressButton('Save');

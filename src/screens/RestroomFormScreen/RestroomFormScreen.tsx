@@ -1,14 +1,28 @@
 import {useState} from 'react';
 
+import type {RestroomDetail} from '@/api/generated';
 import {ErrorState} from '@/components/ErrorState';
 import {RestroomRemovedMessage} from '@/components/RestroomRemovedMessage';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {SkeletonList} from '@/components/SkeletonList';
+import type {KnownRestroom} from '@/domain/KnownRestroom';
 import {useFailedAction} from '@/hooks/useFailedAction';
 import {useRestroomDetail} from '@/hooks/useRestroomDetail';
 import type {ScreenProps} from '@/navigation/routes';
 
 import {RestroomForm, type RestroomFormProps} from './components/RestroomForm';
+
+/** The owner edits their own answers, not the ones that visitors filled in. */
+function omitVisitorReports(
+  restroom: KnownRestroom,
+  detail: RestroomDetail | undefined,
+): KnownRestroom {
+  const names = detail?.visitorReportedAttributes ?? [];
+  return {
+    ...restroom,
+    ...Object.fromEntries(names.map(name => [name, 'unknown'])),
+  };
+}
 
 function EditRestroomForm({
   restroomId,
@@ -16,10 +30,11 @@ function EditRestroomForm({
 }: RestroomFormProps & {restroomId: string}) {
   const {restroom, detail, isRemoved, error, refetch} =
     useRestroomDetail(restroomId);
-  // An open form outlives its restroom, so that typed text is not lost.
-  const [savedRestroom, setSavedRestroom] = useState(restroom);
+  // Fixed when the form opens: edits are compared with it, and typed text
+  // must outlive a restroom that is removed meanwhile.
+  const [savedRestroom, setSavedRestroom] = useState<KnownRestroom>();
   if (savedRestroom === undefined && restroom !== undefined) {
-    setSavedRestroom(restroom);
+    setSavedRestroom(omitVisitorReports(restroom, detail));
   }
 
   if (savedRestroom === undefined) {
@@ -37,16 +52,7 @@ function EditRestroomForm({
       </ScreenLayout>
     );
   }
-  // The owner edits their own answers, not the ones that visitors filled in.
-  const ownAnswers = Object.fromEntries(
-    (detail?.visitorReportedAttributes ?? []).map(name => [name, 'unknown']),
-  );
-  return (
-    <RestroomForm
-      savedRestroom={{...savedRestroom, ...ownAnswers}}
-      {...formProps}
-    />
-  );
+  return <RestroomForm savedRestroom={savedRestroom} {...formProps} />;
 }
 
 export function RestroomFormScreen({route}: ScreenProps<'RestroomForm'>) {

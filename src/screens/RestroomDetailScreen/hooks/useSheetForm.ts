@@ -4,7 +4,6 @@ import {
   type SubmissionStatus,
   useFormSubmission,
 } from '@/hooks/useFormSubmission';
-import {useToast} from '@/hooks/useToast';
 import type {Contribution} from '@/offline/PendingAction';
 
 interface SheetForm<Choice> {
@@ -18,7 +17,6 @@ interface SheetForm<Choice> {
 
 /** The state of a sheet that asks one question. It resets when the sheet closes. */
 export function useSheetForm<Choice>(onClose: () => void): SheetForm<Choice> {
-  const showToast = useToast();
   const submission = useFormSubmission();
   const [choice, setChoice] = useState<Choice | null>(null);
 
@@ -32,14 +30,7 @@ export function useSheetForm<Choice>(onClose: () => void): SheetForm<Choice> {
     setChoice,
     submission,
     submitAndClose: (contribution, successMessage) =>
-      submission.submit(contribution, {
-        onAccepted: (_recordId, isSent) => {
-          if (isSent && successMessage) {
-            showToast(successMessage, 'success');
-          }
-          closeSheet();
-        },
-      }),
+      submission.submit(contribution, {successMessage, onAccepted: closeSheet}),
     cancel: () => {
       submission.discard();
       closeSheet();

@@ -8,6 +8,7 @@ import {Touchable} from '@/components/Touchable';
 import {SubmitButton} from '@/components/form/SubmitButton';
 import {formatCount} from '@/domain/plural';
 import {formatRestroomName} from '@/domain/restroomName';
+import {useSendAction} from '@/hooks/useSendAction';
 import {Sheet, type SheetControlProps} from '@/modals/Sheet';
 import {SheetHeader} from '@/modals/SheetHeader';
 
@@ -24,9 +25,15 @@ export function RateSheet({
   onClose,
 }: SheetControlProps & Pick<SectionProps, 'restroom' | 'viewer'>) {
   const form = useSheetForm<number>(onClose);
+  const sendAction = useSendAction();
   const restroomId = restroom.id;
   const stars = form.choice ?? viewer.stars ?? 0;
   const points = viewer.availablePoints?.rate;
+
+  function removeRating() {
+    form.cancel();
+    sendAction({kind: 'deleteRating', payload: {restroomId}});
+  }
   return (
     <Sheet isVisible={isVisible} onClose={form.cancel} label={TITLE}>
       <SheetHeader
@@ -76,12 +83,7 @@ export function RateSheet({
           <Button
             label="Remove my rating"
             variant="link"
-            onPress={() =>
-              form.submitAndClose(
-                {kind: 'deleteRating', payload: {restroomId}},
-                'Your rating is removed.',
-              )
-            }
+            onPress={removeRating}
           />
         )}
       </View>

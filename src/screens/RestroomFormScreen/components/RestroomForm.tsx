@@ -8,10 +8,10 @@ import {FormLayout} from '@/components/form/FormLayout';
 import {SubmitButton} from '@/components/form/SubmitButton';
 import type {KnownRestroom} from '@/domain/KnownRestroom';
 import {useMe} from '@/hooks/useMe';
-import {useUserLocation} from '@/hooks/useUserLocation';
 import {DiscardSheet} from '@/modals/DiscardSheet';
 import type {RestroomFields} from '@/offline/PendingAction';
 
+import {useRecentFix} from '../hooks/useRecentFix';
 import {useSaveRestroom} from '../hooks/useSaveRestroom';
 import {DuplicateSheet} from '../modals/DuplicateSheet';
 import {type RestroomFormValues, createFormValues} from '../restroomFormValues';
@@ -34,7 +34,7 @@ export function RestroomForm({
   unsentFields,
   failedActionId,
 }: RestroomFormProps) {
-  const {fix} = useUserLocation();
+  const fix = useRecentFix();
   const addPinPoints = useMe().data?.availablePoints.addPin;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useForm<RestroomFormValues>({

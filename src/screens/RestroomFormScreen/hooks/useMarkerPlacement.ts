@@ -3,11 +3,11 @@ import {useController, useFormContext} from 'react-hook-form';
 
 import {MAX_ZOOM, STREET_ZOOM} from '@/domain/mercator';
 import {type MapCameraControl, useMapCamera} from '@/hooks/useMapCamera';
-import {useUserLocation} from '@/hooks/useUserLocation';
 import type {Coordinates} from '@/services/LocationService';
 import type {MapCamera} from '@/services/MapView';
 
 import type {RestroomFormValues} from '../restroomFormValues';
+import {useRecentFix} from './useRecentFix';
 
 const WORLD_CAMERA = {center: {lat: 30, lng: 0}, zoom: 1};
 const ZOOM_STEP = 3;
@@ -26,7 +26,7 @@ interface MarkerPlacement extends MapCameraControl {
 export function useMarkerPlacement(
   mapCamera: MapCamera | null,
 ): MarkerPlacement {
-  const {fix} = useUserLocation();
+  const fix = useRecentFix();
   const {resetField} = useFormContext<RestroomFormValues>();
   const {field, fieldState} = useController<RestroomFormValues, 'location'>({
     name: 'location',

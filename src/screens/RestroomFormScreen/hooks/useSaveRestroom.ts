@@ -1,17 +1,18 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 
 import type {Restroom} from '@/api/generated';
 import type {KnownRestroom} from '@/domain/KnownRestroom';
 import {useAppDependencies} from '@/hooks/useAppDependencies';
-import {type DiscardGuard, useDiscardGuard} from '@/hooks/useDiscardGuard';
+import type {DiscardGuard} from '@/hooks/useDiscardGuard';
 import {
   type SubmissionStatus,
   useFormSubmission,
 } from '@/hooks/useFormSubmission';
 import {useSendAction} from '@/hooks/useSendAction';
 import {useSession} from '@/hooks/useSession';
+import {useSubmissionGuard} from '@/hooks/useSubmissionGuard';
 import type {Contribution} from '@/offline/PendingAction';
 
 import {
@@ -41,8 +42,9 @@ export function useSaveRestroom(
   const {actionQueue} = useAppDependencies();
   const sendAction = useSendAction();
   const submission = useFormSubmission(failedActionId);
-  const guard = useDiscardGuard(form.formState.isDirty, submission.discard);
+  const guard = useSubmissionGuard(form.formState.isDirty, submission);
   const [duplicate, setDuplicate] = useState<Restroom | null>(null);
+  const wasDuplicateAllowed = useRef(false);
 
   function createContribution(
     values: RestroomFormValues,
@@ -61,6 +63,7 @@ export function useSaveRestroom(
   }
 
   function submitValues(values: RestroomFormValues, allowDuplicate: boolean) {
+    wasDuplicateAllowed.current = allowDuplicate;
     return submission.submit(createContribution(values, allowDuplicate), {
       onAccepted: recordId =>
         guard.leaveForm(() =>
@@ -81,7 +84,8 @@ export function useSaveRestroom(
     submission,
     guard,
     duplicate,
-    saveRestroom: values => submitValues(values, false),
+    saveRestroom: values =>
+      submitValues(values, submission.canRetry && wasDuplicateAllowed.current),
     dismissDuplicate: () => setDuplicate(null),
     addAnyway: () => {
       setDuplicate(null);

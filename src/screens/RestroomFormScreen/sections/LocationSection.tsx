@@ -19,11 +19,11 @@ import {
   convertCoordinatesToPoint,
   convertPointToCoordinates,
 } from '@/domain/mercator';
-import {useRecentFix} from '../hooks/useRecentFix';
 import {SHADOWS} from '@/theme/shadows';
 
 import {DraggableMarker} from '../components/DraggableMarker';
 import {useMarkerPlacement} from '../hooks/useMarkerPlacement';
+import {useRecentFix} from '../hooks/useRecentFix';
 import type {RestroomFormValues} from '../restroomFormValues';
 
 const MAP_HEIGHT = 208;
