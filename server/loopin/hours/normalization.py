@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Callable
+from functools import lru_cache
 
 WEEKDAY_PATTERNS = {
     "Mo": "mo|mon|mondays?",
@@ -76,6 +77,8 @@ AMBIGUITY_MARKER = "?"
 EARLIEST_MORNING_OPENING_MINUTES = 5 * 60
 
 
+# A few values, such as "24/7", make up most of the hours in open data.
+@lru_cache(maxsize=1024)
 def normalize_hours(hours: str) -> str:
     """Return `hours` in `opening_hours` syntax, or an invalid expression if it is unclear."""
     text = unicodedata.normalize("NFKC", hours).strip()

@@ -4,11 +4,11 @@ from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from loopin.clock import get_now
 from loopin.hours.schedule import build_opening_schedule
+from loopin.imports.bulk_insert import build_bulk_insert
 from loopin.imports.records import SourceRecord
 from loopin.restrooms.enums import RestroomSource
 from loopin.restrooms.models import Restroom
@@ -32,7 +32,7 @@ async def upsert_restrooms(
         }
         for restroom_id, record in sorted(records_by_id.items())
     ]
-    statement = insert(Restroom)
+    statement = build_bulk_insert(Restroom.metadata.tables[Restroom.__tablename__], rows)
     statement = statement.on_conflict_do_update(
         index_elements=[Restroom.id],
         # Naming a column of a unique key would take a lock that blocks users' foreign keys.
@@ -43,7 +43,7 @@ async def upsert_restrooms(
         },
     )
     async with engine.begin() as connection:
-        await connection.execute(statement, rows)
+        await connection.execute(statement)
 
 
 async def soft_delete_restrooms(engine: AsyncEngine, restroom_ids: Sequence[UUID]) -> None:

@@ -20,9 +20,9 @@ from sqlalchemy import (
     text,
     tuple_,
 )
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from loopin.imports.bulk_insert import build_bulk_insert
 from loopin.imports.records import Record, SkippedRecord, SkipReason, SourceRecord
 from loopin.imports.regions import Region, build_region_filter
 from loopin.restrooms.enums import RestroomSource
@@ -63,7 +63,9 @@ async def stage_records(
             else:
                 rows.append(_build_skipped_row(record))
         if rows:
-            await connection.execute(insert(staged_records).on_conflict_do_nothing(), rows)
+            await connection.execute(
+                build_bulk_insert(staged_records, rows).on_conflict_do_nothing()
+            )
         identified_count += len(rows)
 
     # With statistics from before an earlier bulk import, the comparison gets a quadratic plan.
