@@ -1,10 +1,10 @@
-import type {InfiniteData, QueryClient, QueryKey} from '@tanstack/react-query';
+import type {QueryClient, QueryKey} from '@tanstack/react-query';
 
 import type {RestroomDetail} from '@/api/generated';
 import type {Store} from '@/atoms/Store';
 import {savedProfileAtom} from '@/atoms/sessionAtoms';
 import {queryKeys} from '@/hooks/queryKeys';
-import type {Page} from '@/hooks/usePagedList';
+import {updateCachedPages} from '@/hooks/updateCachedPages';
 import {
   type PendingAction,
   getDeletedRecordId,
@@ -26,26 +26,17 @@ function replaceItem(
   itemId: string,
   newItem?: Item,
 ): void {
-  queryClient.setQueryData<InfiniteData<Page<Item>>>(
-    queryKey,
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, pageIndex) => ({
-          ...page,
-          items: [
-            ...(newItem && pageIndex === 0 ? [newItem] : []),
-            ...page.items.filter(({id}) => id !== itemId),
-          ],
-        })),
-      },
-  );
+  updateCachedPages<Item>(queryClient, {queryKey}, (items, pageIndex) => [
+    ...(newItem && pageIndex === 0 ? [newItem] : []),
+    ...items.filter(({id}) => id !== itemId),
+  ]);
 }
 
 function updateLists(
   store: Store,
   queryClient: QueryClient,
   action: PendingAction,
+  restroom: RestroomDetail | null,
 ): void {
   const {userId} = action;
   const restroomId = getRestroomId(action) ?? '';
@@ -60,6 +51,13 @@ function updateLists(
   if (deletedId !== null) {
     [notesKey, ...storyKeys, queryKeys.myRestrooms(userId)].forEach(key =>
       replaceItem(queryClient, key, deletedId),
+    );
+  } else if (restroom?.createdBy === userId) {
+    replaceItem(
+      queryClient,
+      queryKeys.myRestrooms(userId),
+      restroomId,
+      restroom,
     );
   } else if (action.kind === 'createNote' && me !== null) {
     replaceItem(queryClient, notesKey, action.id, buildNote(action, me));
@@ -93,7 +91,7 @@ export function applySentAction(
   action: PendingAction,
   {restroom}: ActionResponse,
 ): void {
-  updateLists(store, queryClient, action);
+  updateLists(store, queryClient, action, restroom);
   const restroomId = getRestroomId(action);
   if (restroomId === null) {
     return;

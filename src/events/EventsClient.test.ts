@@ -39,9 +39,7 @@ it('subscribes a guest without authenticating', async () => {
   expect(getSocket().sentMessages).toEqual([{type: 'subscribe', areas: AREAS}]);
 });
 
-it('subscribes again and asks for a refresh after a dropped connection', async () => {
-  const listener = jest.fn();
-  client.onMessage(listener);
+it('subscribes again after a dropped connection', async () => {
   await startClient(null);
   client.setAreas(AREAS);
 
@@ -50,6 +48,16 @@ it('subscribes again and asks for a refresh after a dropped connection', async (
 
   expect(app.server.sockets).toHaveLength(2);
   expect(getSocket().sentMessages).toEqual([{type: 'subscribe', areas: AREAS}]);
+});
+
+it('asks for a refresh after a dropped connection', async () => {
+  const listener = jest.fn();
+  client.onMessage(listener);
+  await startClient(null);
+
+  getSocket().close();
+  await jest.advanceTimersByTimeAsync(MAX_BACKOFF_DELAY_MS);
+
   expect(listener.mock.calls).toEqual([[{type: 'refreshNeeded'}]]);
 });
 

@@ -40,3 +40,9 @@ export const queryKeys = {
   moderationQueue: (userId: UserId, parameters: object) =>
     [...queryKeys.moderationRoot(userId), parameters] as const,
 };
+
+/** Tells the notes and stories under `restroomsRoot` from the details. */
+export function isPostListKey(queryKey: readonly unknown[]): boolean {
+  const name = queryKey.at(-1);
+  return name === 'notes' || name === 'stories';
+}

@@ -1,9 +1,10 @@
 import {type UseMutationResult, useMutation} from '@tanstack/react-query';
 
-import {blockUser} from '@/api/generated';
+import {type Note, type Story, blockUser} from '@/api/generated';
 
-import {queryKeys} from './queryKeys';
+import {isPostListKey, queryKeys} from './queryKeys';
 import {refreshQueries} from './refreshQueries';
+import {updateCachedPages} from './updateCachedPages';
 import {useAppDependencies} from './useAppDependencies';
 import {useSession} from './useSession';
 
@@ -14,7 +15,17 @@ export function useBlockUser(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: otherUserId =>
       blockUser({client, path: {userId: otherUserId}, throwOnError: true}),
-    onSuccess: () =>
-      refreshQueries(queryClient, [queryKeys.viewerRoot(userId)]),
+    onSuccess: (_response, otherUserId) => {
+      // Cached lists stay on screen until a refetch succeeds.
+      updateCachedPages<Note | Story>(
+        queryClient,
+        {
+          queryKey: queryKeys.restroomsRoot(userId),
+          predicate: ({queryKey}) => isPostListKey(queryKey),
+        },
+        posts => posts.filter(({author}) => author.id !== otherUserId),
+      );
+      return refreshQueries(queryClient, [queryKeys.viewerRoot(userId)]);
+    },
   });
 }

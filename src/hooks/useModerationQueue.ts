@@ -12,6 +12,8 @@ import {useSession} from './useSession';
 
 export interface ModerationQueue extends PagedList<ModerationItem> {
   counts: ListModerationQueueResponse['counts'] | undefined;
+  /** The sum of `counts`. */
+  totalCount: number | undefined;
 }
 
 /** Sends no request unless the user is a moderator. */
@@ -28,5 +30,7 @@ export function useModerationQueue(
       listModerationQueue({...request, query: {...request.query, ...filters}}),
     isEnabled: isModerator,
   });
-  return {...list, counts: firstPage?.counts};
+  const counts = firstPage?.counts;
+  const totalCount = counts && counts.restroom + counts.note + counts.story;
+  return {...list, counts, totalCount};
 }

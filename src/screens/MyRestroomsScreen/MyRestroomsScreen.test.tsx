@@ -4,6 +4,8 @@ import {USER_ID, buildRestroom} from '@test/builders';
 import {pressButton} from '@test/controls';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {renderApp} from '@test/renderApp';
+import {submitContribution} from '@test/submitContribution';
+import {buildPinCreation} from '@test/sync/contributions';
 
 function renderMyRestrooms(options = {}) {
   return renderApp({
@@ -29,6 +31,17 @@ it('does not claim that there are no pins while offline', async () => {
   expect(
     await screen.findByText('We couldn’t load your pins'),
   ).toBeOnTheScreen();
+});
+
+it('keeps a sent pin listed when the next read fails', async () => {
+  const {server, dependencies} = await renderMyRestrooms();
+  await screen.findByText('Trailhead');
+  server.disconnect('listMyRestrooms');
+
+  await submitContribution(dependencies, buildPinCreation({name: 'Cabin'}));
+
+  await screen.findByText('We couldn’t load your pins');
+  expect(screen.getByText('Cabin')).toBeOnTheScreen();
 });
 
 it('marks a hidden pin', async () => {

@@ -111,6 +111,19 @@ it('flags the restroom with a reason', async () => {
   await expectRequests(server, 'flagRestroom', [{body: {reason: 'wrong'}}]);
 });
 
+it('hides the note of a blocked author even when the next read fails', async () => {
+  const author = buildAuthor({displayName: 'advertiser'});
+  const note = buildNote({restroomId, author});
+  const {server} = await renderDetail({}, {notes: [note]});
+  await pressButton('Flag note by advertiser');
+  server.disconnect('listNotes');
+
+  await pressButton('Block advertiser');
+
+  await screen.findByText('We couldn’t load the notes.');
+  expect(screen.queryByText(note.text)).toBeNull();
+});
+
 it('reports an unknown attribute with one answer', async () => {
   const {server} = await renderDetail();
 

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 
 import type {RestroomDetail} from '@/api/generated';
-import {ErrorState} from '@/components/ErrorState';
-import {RestroomRemovedMessage} from '@/components/RestroomRemovedMessage';
+import {RestroomPlaceholder} from '@/components/RestroomPlaceholder';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {SkeletonList} from '@/components/SkeletonList';
 import type {KnownRestroom} from '@/domain/KnownRestroom';
@@ -28,8 +27,8 @@ function EditRestroomForm({
   restroomId,
   ...formProps
 }: RestroomFormProps & {restroomId: string}) {
-  const {restroom, detail, isRemoved, error, refetch} =
-    useRestroomDetail(restroomId);
+  const state = useRestroomDetail(restroomId);
+  const {restroom, detail} = state;
   // Fixed when the form opens: edits are compared with it, and typed text
   // must outlive a restroom that is removed meanwhile.
   const [savedRestroom, setSavedRestroom] = useState<KnownRestroom>();
@@ -40,15 +39,7 @@ function EditRestroomForm({
   if (savedRestroom === undefined) {
     return (
       <ScreenLayout title="Edit restroom" leadingAction="close">
-        {isRemoved && <RestroomRemovedMessage />}
-        {error && (
-          <ErrorState
-            title="We couldn’t load this restroom"
-            error={error}
-            onRetry={refetch}
-          />
-        )}
-        {!isRemoved && !error && <SkeletonList />}
+        <RestroomPlaceholder state={state} skeleton={<SkeletonList />} />
       </ScreenLayout>
     );
   }

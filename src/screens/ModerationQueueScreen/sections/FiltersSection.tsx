@@ -15,13 +15,9 @@ interface FiltersSectionProps {
 }
 
 export function FiltersSection({filter, onChange}: FiltersSectionProps) {
-  const {counts} = useModerationQueue('open');
+  const {counts, totalCount} = useModerationQueue('open');
   const options: (QueueFilter & {label: string; count?: number})[] = [
-    {
-      label: 'All',
-      state: 'open',
-      count: counts && counts.restroom + counts.note + counts.story,
-    },
+    {label: 'All', state: 'open', count: totalCount},
     {
       label: 'Pins',
       state: 'open',

@@ -12,7 +12,7 @@ import {NotSentRow} from '../components/NotSentRow';
 
 export function ContributionsSection({me}: {me: Me}) {
   const navigation = useNavigation();
-  const {counts} = useModerationQueue('open');
+  const {totalCount: flaggedCount} = useModerationQueue('open');
   return (
     <View className="py-1.5">
       <NotSentRow />
@@ -34,7 +34,7 @@ export function ContributionsSection({me}: {me: Me}) {
         <MenuRow
           icon={ShieldCheck}
           label="Moderation queue"
-          count={counts && counts.restroom + counts.note + counts.story}
+          count={flaggedCount}
           hasChevron
           onPress={() => navigation.navigate('ModerationQueue')}
         />
