@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import AsyncIterator
 from datetime import datetime
@@ -90,6 +91,13 @@ def _has_unavailable_sqlstate(error: BaseException | None) -> bool:
     return str(getattr(error, "sqlstate", "")).startswith(UNAVAILABLE_SQLSTATE_CLASSES)
 
 
+def _build_unavailable_exception(error: Exception) -> ApiException:
+    logger.warning("Database is unavailable: %s", type(error).__name__)
+    return ApiException(
+        ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable", retry_after_seconds=5
+    )
+
+
 async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
     session_factory: SessionFactory = request.app.state.session_factory
     try:
@@ -98,12 +106,37 @@ async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
             await session.commit()
     except Exception as error:
         if is_database_unavailable(error):
-            logger.warning("Database is unavailable: %s", type(error).__name__)
-            raise ApiException(
-                ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable", retry_after_seconds=5
-            ) from error
+            raise _build_unavailable_exception(error) from error
         raise
 
 
+async def admit_request(request: Request) -> AsyncIterator[None]:
+    """Admit as many requests as the pool has connections, in order of arrival.
+
+    The pool lets a new request overtake waiting ones, so that under load some would time out.
+    """
+    semaphore: asyncio.Semaphore = request.app.state.request_semaphore
+    try:
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError as error:
+        raise _build_unavailable_exception(error) from error
+    try:
+        yield
+    finally:
+        semaphore.release()
+
+
+# For a route that releases its connection during a slow step, which must not delay the queue.
 # The "function" scope commits before the response is sent, so an acknowledged write is durable.
-DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
+UnqueuedDatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
+
+
+async def get_queued_session(
+    _admission: Annotated[None, Depends(admit_request, scope="function")],
+    session: UnqueuedDatabaseSession,
+) -> AsyncSession:
+    return session
+
+
+DatabaseSession = Annotated[AsyncSession, Depends(get_queued_session)]

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -92,6 +93,7 @@ def create_app(settings: Settings, mailer: Mailer, push_service: PushService) ->
         command_timeout_seconds=QUERY_TIMEOUT_SECONDS,
     )
     app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.request_semaphore = asyncio.Semaphore(settings.database_pool_size)
     return app
 
 

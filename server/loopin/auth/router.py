@@ -11,7 +11,7 @@ from loopin.auth.schemas import (
     RefreshTokenRequest,
     TokenPair,
 )
-from loopin.database import DatabaseSession
+from loopin.database import DatabaseSession, UnqueuedDatabaseSession
 from loopin.errors import ErrorCode, declare_errors
 from loopin.rate_limits.client_ip import ClientIp
 
@@ -24,7 +24,10 @@ router = APIRouter(prefix="/auth", tags=["auth"])
     responses=declare_errors(ErrorCode.RATE_LIMITED, ErrorCode.MAIL_FAILED),
 )
 async def request_code(
-    body: CodeRequest, session: DatabaseSession, mailer: MailerDependency, client_ip: ClientIp
+    body: CodeRequest,
+    session: UnqueuedDatabaseSession,
+    mailer: MailerDependency,
+    client_ip: ClientIp,
 ) -> None:
     """Mail a six-digit code. The reply is the same for known and unknown addresses."""
     await sign_in.send_code(session, mailer, body.email, client_ip)

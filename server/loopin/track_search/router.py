@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, File, Form, UploadFile
 
-from loopin.database import DatabaseSession
+from loopin.database import UnqueuedDatabaseSession
 from loopin.errors import ApiException, ErrorCode, declare_errors
 from loopin.rate_limits.client_ip import ClientIp
 from loopin.rate_limits.service import RateLimit, consume_rate_limit
@@ -34,7 +34,7 @@ router = APIRouter(tags=["track search"])
     ),
 )
 async def search_track(
-    session: DatabaseSession,
+    session: UnqueuedDatabaseSession,
     client_ip: ClientIp,
     gpx_file: Annotated[UploadFile, File(alias="gpxFile")],
     corridor_meters: Annotated[
