@@ -36,6 +36,7 @@ export function MapScreen() {
         className={
           model.isMapAboveSheet ? 'flex-1 opacity-0' : 'flex-1 opacity-100'
         }
+        collapsable={false}
         style={passThroughStyle}>
         <MapHeaderSection
           listView={listView}

@@ -1,8 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useAtom} from 'jotai';
 import {type RefObject, useRef, useState} from 'react';
 import {Keyboard, type TextInput} from 'react-native';
 
 import {mapViewModeAtom} from '@/atoms/mapViewModeAtom';
+import {useBackButton} from '@/hooks/useBackButton';
 
 export interface ListView {
   /** Search results cover the map, whichever mode the user chose. */
@@ -24,6 +26,8 @@ export function useListView(): ListView {
     setSearchText('');
     Keyboard.dismiss();
   }
+
+  useBackButton(useIsFocused() && content === 'search', endSearch);
 
   return {
     content,

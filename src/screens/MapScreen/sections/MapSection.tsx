@@ -70,7 +70,11 @@ export function MapSection({
   });
 
   return (
-    <View aria-hidden={isCovered} className="absolute inset-0">
+    // Without `collapsable`, toggling `aria-hidden` reparents and recreates the native map.
+    <View
+      collapsable={false}
+      aria-hidden={isCovered}
+      className="absolute inset-0">
       <RestroomMap
         ref={mapRef}
         initialCamera={initialCamera}
