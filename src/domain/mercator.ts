@@ -25,6 +25,7 @@ export type BoundingBox = [number, number, number, number];
 
 export const MAX_ZOOM = 17;
 export const STREET_ZOOM = 15;
+export const WORLD_CAMERA: MapCamera = {center: {lat: 35, lng: 0}, zoom: 2};
 
 const TILE_SIZE = 256;
 const MAX_LATITUDE = 85.051129;

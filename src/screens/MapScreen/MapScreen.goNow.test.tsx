@@ -104,6 +104,15 @@ describe('the confirm sheet', () => {
     expect(screen.getByRole('heading', {name: 'Near'})).toBeOnTheScreen();
   });
 
+  test('closes when a new fix shows that the user is elsewhere', async () => {
+    const {services} = await openConfirmation();
+
+    await act(async () => services.location.emitFix(positionAt(4000)));
+
+    expect(screen.queryByRole('heading', {name: 'Near'})).toBeNull();
+    expect(await findGoNowButton('Far')).toBeOnTheScreen();
+  });
+
   test('says that the filters were ignored', async () => {
     const {user} = await renderApp({restrooms: [NEAR]});
     await user.press(screen.getByRole('checkbox', {name: 'Wheelchair'}));

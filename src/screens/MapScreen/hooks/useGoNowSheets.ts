@@ -1,14 +1,23 @@
 import {useState} from 'react';
 
 import type {KnownRestroom} from '@/domain/KnownRestroom';
+import {getDistanceMeters} from '@/domain/geometry';
 import type {GoNowOffer} from '@/domain/goNow';
 import {useUserLocation} from '@/hooks/useUserLocation';
 import type {LocationFailure, LocationFix} from '@/services/LocationService';
 
 import type {GoNowState} from './useGoNowState';
 
+/** Farther from its origin than this, an offer no longer names the nearest restroom. */
+const MAX_OFFER_DRIFT_METERS = 1000;
+
 type OpenSheet =
-  | {kind: 'confirmation'; offer: GoNowOffer; destination: KnownRestroom}
+  | {
+      kind: 'confirmation';
+      origin: LocationFix;
+      offer: GoNowOffer;
+      destination: KnownRestroom;
+    }
   | {kind: 'locationNeeded'};
 
 interface GoNowSheets {
@@ -29,7 +38,9 @@ export function useGoNowSheets(state: GoNowState): GoNowSheets {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   const confirmation =
-    sheet?.kind === 'confirmation' && fix !== null
+    sheet?.kind === 'confirmation' &&
+    fix !== null &&
+    getDistanceMeters(sheet.origin, fix) <= MAX_OFFER_DRIFT_METERS
       ? {
           offer: sheet.offer,
           destination: sheet.destination,
@@ -53,9 +64,10 @@ export function useGoNowSheets(state: GoNowState): GoNowSheets {
     locationFailure,
     openSheet: () =>
       setSheet(
-        state.kind === 'found'
+        state.kind === 'found' && fix !== null
           ? {
               kind: 'confirmation',
+              origin: fix,
               offer: state,
               destination: state.nearest.restroom,
             }

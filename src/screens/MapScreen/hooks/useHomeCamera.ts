@@ -3,11 +3,13 @@ import {useEffect, useState} from 'react';
 
 import {lastCameraAtom} from '@/atoms/locationAtoms';
 import type {Area} from '@/domain/geometry';
-import {type Size, getViewportRadiusMeters} from '@/domain/mercator';
+import {
+  type Size,
+  WORLD_CAMERA,
+  getViewportRadiusMeters,
+} from '@/domain/mercator';
 import {type MapCameraControl, useMapCamera} from '@/hooks/useMapCamera';
 import type {MapCamera} from '@/services/MapView';
-
-const WORLD_CAMERA: MapCamera = {center: {lat: 35, lng: 0}, zoom: 2};
 
 export interface HomeCamera extends MapCameraControl {
   initialCamera: MapCamera;

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 
-import {MAX_ZOOM, STREET_ZOOM} from '@/domain/mercator';
+import {MAX_ZOOM, STREET_ZOOM, WORLD_CAMERA} from '@/domain/mercator';
 import {type MapCameraControl, useMapCamera} from '@/hooks/useMapCamera';
 import type {Coordinates} from '@/services/LocationService';
 import type {MapCamera} from '@/services/MapView';
@@ -9,7 +9,6 @@ import type {MapCamera} from '@/services/MapView';
 import type {RestroomFormValues} from '../restroomFormValues';
 import {useRecentFix} from './useRecentFix';
 
-const WORLD_CAMERA = {center: {lat: 30, lng: 0}, zoom: 1};
 const ZOOM_STEP = 3;
 /** Beyond this, the user is asked to correct the marker. */
 const MAX_PRECISE_ACCURACY_METERS = 50;
