@@ -1,7 +1,7 @@
 import {getRestroom, verifyRestroom} from '@/api/generated';
 import {getDistanceMeters} from '@/domain/geometry';
 
-import {USER_POSITION, positionAt} from '@test/builders';
+import {USER_POSITION, getPositionAt} from '@test/builders';
 
 import {getButton, getRadio, getSheetButton} from './support/controls';
 import {getGoNowButton} from './support/finding';
@@ -34,8 +34,8 @@ test('acceptance 5: three gone reports skip a pin until it is verified present',
   phone,
   api,
 }) => {
-  const {id} = await api.createRestroom({name: 'Near', ...positionAt(100)});
-  await api.createRestroom({name: 'Far', ...positionAt(600)});
+  const {id} = await api.createRestroom({name: 'Near', ...getPositionAt(100)});
+  await api.createRestroom({name: 'Far', ...getPositionAt(600)});
   for (const {client} of [await api.createUser(), await api.createUser()]) {
     await verifyRestroom({client, path: {id}, body: {outcome: 'gone'}});
   }
@@ -129,7 +129,7 @@ test('dragging the marker moves the saved pin', async ({page, phone, api}) => {
   await expect(getGoNowButton(page)).toBeEnabled();
   const [pin] = await api.listRestrooms();
   // At zoom 17 in Helsinki, 100 dp is 59 m.
-  expect(getDistanceMeters(pin, positionAt(59, 90))).toBeLessThan(5);
+  expect(getDistanceMeters(pin, getPositionAt(59, 90))).toBeLessThan(5);
 });
 
 test('"Add anyway" saves a pin beside a duplicate', async ({
@@ -208,11 +208,11 @@ test('a report changes what the wheelchair filter finds', async ({
   phone,
   api,
 }) => {
-  const {id} = await api.importRestroom(positionAt(100), {name: 'Near'});
+  const {id} = await api.importRestroom(getPositionAt(100), {name: 'Near'});
   await api.createRestroom({
     name: 'Far',
     wheelchair: 'yes',
-    ...positionAt(600),
+    ...getPositionAt(600),
   });
   await phone.launch({user: await api.createUser()});
   await getButton(page, 'Near').click();

@@ -1,6 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 
-import {positionAt} from '@test/builders';
+import {getPositionAt} from '@test/builders';
 
 import {getGoNowButton, getGoNowSheet, getMarker} from './support/finding';
 import {expect, test} from './support/fixtures';
@@ -39,7 +39,7 @@ test('acceptance 1: no pins within 5 km shows the empty state and disables Go No
   page,
   phone,
 }) => {
-  await api.createRestroom(positionAt(20_000));
+  await api.createRestroom(getPositionAt(20_000));
 
   await phone.launch();
 
@@ -54,10 +54,10 @@ test('acceptance 3: Go Now names the nearest pin and opens directions to it', as
   page,
   phone,
 }) => {
-  await api.createRestroom({name: 'Far kiosk', ...positionAt(900, 90)});
+  await api.createRestroom({name: 'Far kiosk', ...getPositionAt(900, 90)});
   const nearest = await api.createRestroom({
     name: 'Near kiosk',
-    ...positionAt(300),
+    ...getPositionAt(300),
   });
   await phone.launch();
 
@@ -111,8 +111,8 @@ test('Go Now skips a restroom that its imported hours mark closed', async ({
   page,
   phone,
 }) => {
-  await api.importRestroom(positionAt(100), {opening_hours: 'off'});
-  await api.importRestroom(positionAt(400), {
+  await api.importRestroom(getPositionAt(100), {opening_hours: 'off'});
+  await api.importRestroom(getPositionAt(400), {
     name: 'Station',
     opening_hours: '24/7',
   });
@@ -131,7 +131,7 @@ test('after panning 300 km away and going offline, Go Now works where the user s
   phone,
 }) => {
   const home = await api.createRestroom({name: 'Home kiosk'});
-  await api.createRestroom({name: 'Far kiosk', ...positionAt(300_000)});
+  await api.createRestroom({name: 'Far kiosk', ...getPositionAt(300_000)});
   await phone.launch();
   await expect(getMarker(page, 'Home kiosk')).toBeVisible();
 

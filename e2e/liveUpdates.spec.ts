@@ -1,6 +1,6 @@
 import {deleteRestroom, giveHighFive} from '@/api/generated';
 
-import {positionAt} from '@test/builders';
+import {getPositionAt} from '@test/builders';
 
 import {expect, test} from './support/fixtures';
 
@@ -13,12 +13,12 @@ test('another user’s pin appears and disappears without a reload', async ({
 }) => {
   const owner = await api.createUser();
   const map = page.getByTestId('map');
-  await api.createRestroom({name: 'Market hall', ...positionAt(200, 180)});
+  await api.createRestroom({name: 'Market hall', ...getPositionAt(200, 180)});
   await phone.launch();
   await expect(map.getByRole('button', {name: /Market hall/})).toBeVisible();
 
   const {id} = await api.createRestroom(
-    {name: 'Harbour kiosk', ...positionAt(200)},
+    {name: 'Harbour kiosk', ...getPositionAt(200)},
     owner,
   );
   await expect(map.getByRole('button', {name: /Harbour kiosk/})).toBeVisible();

@@ -1,4 +1,4 @@
-import {positionAt} from '@test/builders';
+import {getPositionAt} from '@test/builders';
 
 import {expect, test} from './support/fixtures';
 
@@ -10,7 +10,7 @@ test.describe('in a wide window', () => {
     page,
     phone,
   }) => {
-    await api.createRestroom({name: 'Market hall', ...positionAt(150)});
+    await api.createRestroom({name: 'Market hall', ...getPositionAt(150)});
 
     await phone.launch();
 

@@ -1,4 +1,4 @@
-import {USER_POSITION, positionAt} from '@test/builders';
+import {USER_POSITION, getPositionAt} from '@test/builders';
 
 import {
   buildGpxFile,
@@ -13,10 +13,10 @@ test('an imported route keeps Go Now working at its far end, offline and after a
   page,
   phone,
 }) => {
-  const finish = positionAt(120_000);
+  const finish = getPositionAt(120_000);
   const restroom = await api.createRestroom({
     name: 'Lakeside hut',
-    ...positionAt(119_800),
+    ...getPositionAt(119_800),
   });
   await phone.launch();
   await page.getByRole('button', {name: 'My route'}).click();
@@ -42,7 +42,7 @@ test('an out-and-back route lists a restroom at both passes', async ({
   page,
   phone,
 }) => {
-  await api.createRestroom({name: 'Park hut', ...positionAt(1000)});
+  await api.createRestroom({name: 'Park hut', ...getPositionAt(1000)});
   await phone.launch();
   await page.getByRole('button', {name: 'My route'}).click();
 
@@ -50,7 +50,7 @@ test('an out-and-back route lists a restroom at both passes', async ({
     page,
     buildGpxFile('Out and back', [
       USER_POSITION,
-      positionAt(3000),
+      getPositionAt(3000),
       USER_POSITION,
     ]),
   );

@@ -40,7 +40,7 @@ export function formatTimestamp(timeMs = Date.now()): string {
 }
 
 /** Returns the position `distanceMeters` from `USER_POSITION`; 0° is north. */
-export function positionAt(
+export function getPositionAt(
   distanceMeters: number,
   bearingDegrees = 0,
 ): Coordinates {
@@ -59,7 +59,7 @@ export function buildRestroom(overrides: Partial<Restroom> = {}): Restroom {
     source: 'community',
     name: null,
     type: 'permanent',
-    ...positionAt(100),
+    ...getPositionAt(100),
     fee: 'unknown',
     wheelchair: 'unknown',
     changingTable: 'unknown',

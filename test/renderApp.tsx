@@ -3,7 +3,7 @@ import type {InitialState} from '@react-navigation/native';
 import {App} from '@/App';
 import type {RootStackParamList} from '@/navigation/routes';
 
-import {type RenderOptions, launch} from './launch';
+import {type RenderOptions, launchApp} from './launchApp';
 
 type Route = {
   [Name in keyof RootStackParamList]: {
@@ -26,7 +26,7 @@ export async function renderApp({
   const initialState: InitialState = {
     routes: routes[0]?.name === 'Map' ? routes : [{name: 'Map'}, ...routes],
   };
-  const app = await launch(options, dependencies => (
+  const app = await launchApp(options, dependencies => (
     <App dependencies={dependencies} initialState={initialState} />
   ));
 

@@ -2,14 +2,14 @@ import type {ReactNode} from 'react';
 
 import {AppProviders} from '@/AppProviders';
 
-import {type RenderOptions, launch} from './launch';
+import {type RenderOptions, launchApp} from './launchApp';
 
 /** Renders `children` inside the app's providers, without screens or background work. */
 export function renderWithProviders(
   children: ReactNode,
   options: RenderOptions = {},
 ) {
-  return launch(options, dependencies => (
+  return launchApp(options, dependencies => (
     <AppProviders dependencies={dependencies}>{children}</AppProviders>
   ));
 }

@@ -1,4 +1,4 @@
-import {createId, positionAt} from '@test/builders';
+import {createId, getPositionAt} from '@test/builders';
 
 import {
   getButton,
@@ -52,7 +52,7 @@ test('own pin', async ({page, phone, api, capture}) => {
 });
 
 test('imported pin', async ({page, phone, api, capture}) => {
-  const {id} = await api.importRestroom(positionAt(260, 40));
+  const {id} = await api.importRestroom(getPositionAt(260, 40));
   await phone.launch({
     user: await api.signIn({email: EMAIL}),
     path: `/restrooms/${id}`,

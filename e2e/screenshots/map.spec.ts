@@ -1,4 +1,4 @@
-import {positionAt} from '@test/builders';
+import {getPositionAt} from '@test/builders';
 
 import {getGoNowButton} from '../support/finding';
 import {expect, test} from '../support/fixtures';
@@ -31,11 +31,11 @@ test('map offline and without location', async ({page, phone, capture}) => {
   await phone.setAirplaneMode(true);
   await capture('map-offline');
 
-  await phone.setPosition(positionAt(300_000));
+  await phone.setPosition(getPositionAt(300_000));
   await expect(page.getByText('No saved restrooms here')).toBeVisible();
   await capture('map-not-saved');
 
-  await phone.updateState({isAirplaneMode: false, position: positionAt(0)});
+  await phone.updateState({isAirplaneMode: false, position: getPositionAt(0)});
   await expect(getGoNowButton(page)).toBeEnabled();
   await phone.setLocationAccess('denied');
   await getGoNowButton(page).click();
@@ -77,16 +77,19 @@ test.describe('without sample data', () => {
     await expect(page.getByText(/No restrooms known nearby/)).toBeVisible();
     await capture('map-empty');
 
-    await api.createRestroom({name: 'Seurasaari beach', ...positionAt(7000)});
+    await api.createRestroom({
+      name: 'Seurasaari beach',
+      ...getPositionAt(7000),
+    });
     await expect(page.getByText('Nearest known')).toBeVisible();
     await capture('map-nearest-known');
 
     await api.createRestroom({
       name: 'Night kiosk',
       hours: 'Su 04:00-04:05',
-      ...positionAt(30_100),
+      ...getPositionAt(30_100),
     });
-    await phone.setPosition(positionAt(30_000));
+    await phone.setPosition(getPositionAt(30_000));
     await expect(page.getByText('Opens first')).toBeVisible();
     await capture('map-all-closed');
   });
@@ -104,10 +107,10 @@ test.describe('without sample data', () => {
       changingTable: 'yes',
       accessRestriction: 'customers',
       hours: '24/7',
-      ...positionAt(20_250),
+      ...getPositionAt(20_250),
     });
-    await api.importRestroom(positionAt(19_600, 1));
-    await phone.launch({position: positionAt(20_000)});
+    await api.importRestroom(getPositionAt(19_600, 1));
+    await phone.launch({position: getPositionAt(20_000)});
     await expect(getGoNowButton(page)).toBeEnabled();
     await capture('map-outside-streets');
 

@@ -1,4 +1,4 @@
-import {positionAt} from '@test/builders';
+import {getPositionAt} from '@test/builders';
 
 import {buildGpxFile, importTrack} from '../support/finding';
 import {expect, test} from '../support/fixtures';
@@ -34,7 +34,10 @@ test('route failures and an empty result', async ({page, phone, capture}) => {
   await phone.setAirplaneMode(true);
   await importTrack(
     page,
-    buildGpxFile('Forest loop', [positionAt(30_000), positionAt(34_000, 5)]),
+    buildGpxFile('Forest loop', [
+      getPositionAt(30_000),
+      getPositionAt(34_000, 5),
+    ]),
   );
   await expect(page.getByText('No connection')).toBeVisible();
   await capture('track-offline');

@@ -14,7 +14,7 @@ import {
 import {type Client, createClient} from '@/api/generated/client';
 import type {Coordinates} from '@/services/LocationService';
 
-import {USER_POSITION, positionAt} from '@test/builders';
+import {USER_POSITION, getPositionAt} from '@test/builders';
 
 export type Seed = 'none' | 'osm' | 'sample';
 
@@ -84,7 +84,7 @@ export class Api {
       client,
       body: {
         type: 'permanent',
-        ...positionAt(100),
+        ...getPositionAt(100),
         allowDuplicate: true,
         ...fields,
       },

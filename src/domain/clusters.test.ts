@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {USER_POSITION, buildRestroom, positionAt} from '@test/builders';
+import {USER_POSITION, buildRestroom, getPositionAt} from '@test/builders';
 
 import {createClusterIndex, listClusteredMarkers} from './clusters';
 
@@ -18,7 +18,9 @@ function listMarkers(restrooms, zoom, center = USER_POSITION, maxCount = 80) {
 }
 
 test('restrooms that would overlap become one cluster', () => {
-  const restrooms = [10, 30].map(meters => buildRestroom(positionAt(meters)));
+  const restrooms = [10, 30].map(meters =>
+    buildRestroom(getPositionAt(meters)),
+  );
 
   const [{marker}] = listMarkers(restrooms, 14);
 
@@ -26,14 +28,16 @@ test('restrooms that would overlap become one cluster', () => {
 });
 
 test('a cluster splits at its expansion zoom', () => {
-  const restrooms = [10, 12].map(meters => buildRestroom(positionAt(meters)));
+  const restrooms = [10, 12].map(meters =>
+    buildRestroom(getPositionAt(meters)),
+  );
   const [{expansionZoom}] = listMarkers(restrooms, 12);
 
   expect(listMarkers(restrooms, expansionZoom)).toHaveLength(2);
 });
 
 test('a restroom far outside the viewport has no marker', () => {
-  expect(listMarkers([buildRestroom(positionAt(5000))], 15)).toEqual([]);
+  expect(listMarkers([buildRestroom(getPositionAt(5000))], 15)).toEqual([]);
 });
 
 test('a viewport across the antimeridian shows both sides', () => {
@@ -52,7 +56,7 @@ test('the marker limit holds at any density and zoom', () => {
       (radiusMeters, zoom) => {
         const restrooms = Array.from({length: 500}, (_, index) =>
           buildRestroom(
-            positionAt(radiusMeters * Math.sqrt(index / 500), index * 137.5),
+            getPositionAt(radiusMeters * Math.sqrt(index / 500), index * 137.5),
           ),
         );
 

@@ -1,4 +1,4 @@
-import {USER_POSITION, positionAt} from '@test/builders';
+import {USER_POSITION, getPositionAt} from '@test/builders';
 
 import {containsArea, getCompassDirection, getDistanceMeters} from './geometry';
 
@@ -20,7 +20,7 @@ test.each([
 ])('a bearing of %d degrees is %s', (bearing, expected) => {
   const direction = getCompassDirection(
     USER_POSITION,
-    positionAt(500, bearing),
+    getPositionAt(500, bearing),
   );
 
   expect(direction.abbreviation).toBe(expected);
@@ -31,7 +31,7 @@ test.each([
   [410, false],
 ])('1000 m contains 600 m around a point %d m away: %s', (meters, expected) => {
   const outer = {center: USER_POSITION, radiusMeters: 1000};
-  const inner = {center: positionAt(meters), radiusMeters: 600};
+  const inner = {center: getPositionAt(meters), radiusMeters: 600};
 
   expect(containsArea(outer, inner)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {USER_POSITION, buildRestroom, positionAt} from '@test/builders';
+import {USER_POSITION, buildRestroom, getPositionAt} from '@test/builders';
 import {buildSchedule} from '@test/openingSchedules';
 
 import {NO_FILTERS, matchesFilters} from './filters';
@@ -10,44 +10,46 @@ import {selectNearestRestroom} from './goNow';
 const NOW = Date.parse('2026-06-01T12:00:00Z');
 const WHEELCHAIR = {...NO_FILTERS, wheelchair: true};
 
-function buildAt(distanceMeters, overrides = {}) {
-  return buildRestroom({...positionAt(distanceMeters), ...overrides});
+function buildRestroomAt(distanceMeters, overrides = {}) {
+  return buildRestroom({...getPositionAt(distanceMeters), ...overrides});
 }
 
-function buildClosedAt(distanceMeters, opensInHours = 5) {
-  return buildAt(distanceMeters, {
+function buildClosedRestroomAt(distanceMeters, opensInHours = 5) {
+  return buildRestroomAt(distanceMeters, {
     openingSchedule: buildSchedule(NOW, [[opensInHours, opensInHours + 1]]),
   });
 }
 
-function select(restrooms, filters = NO_FILTERS) {
+function selectAtUserPosition(restrooms, filters = NO_FILTERS) {
   return selectNearestRestroom(restrooms, USER_POSITION, filters, NOW);
 }
 
 function listAlternatives(restrooms, filters = NO_FILTERS) {
-  return select(restrooms, filters).alternatives.map(({restroom}) => restroom);
+  return selectAtUserPosition(restrooms, filters).alternatives.map(
+    ({restroom}) => restroom,
+  );
 }
 
 test('offers the nearest restroom', () => {
-  const [far, near] = [buildAt(900), buildAt(300)];
+  const [far, near] = [buildRestroomAt(900), buildRestroomAt(300)];
 
-  expect(select([far, near]).nearest.restroom).toBe(near);
+  expect(selectAtUserPosition([far, near]).nearest.restroom).toBe(near);
 });
 
 test('breaks a tie by id', () => {
-  const [first, second] = [buildAt(300), buildAt(300)];
+  const [first, second] = [buildRestroomAt(300), buildRestroomAt(300)];
 
-  expect(select([second, first]).nearest.restroom).toBe(first);
+  expect(selectAtUserPosition([second, first]).nearest.restroom).toBe(first);
 });
 
 test.each([
-  ['reported gone', buildAt(100, {status: 'reportedGone'})],
-  ['hidden', buildAt(100, {status: 'hidden'})],
-  ['closed', buildClosedAt(100)],
+  ['reported gone', buildRestroomAt(100, {status: 'reportedGone'})],
+  ['hidden', buildRestroomAt(100, {status: 'hidden'})],
+  ['closed', buildClosedRestroomAt(100)],
 ])('skips a restroom that is %s', (_, skipped) => {
-  const usable = buildAt(500);
+  const usable = buildRestroomAt(500);
 
-  expect(select([skipped, usable]).nearest.restroom).toBe(usable);
+  expect(selectAtUserPosition([skipped, usable]).nearest.restroom).toBe(usable);
 });
 
 test.each([
@@ -58,70 +60,85 @@ test.each([
     {openingSchedule: buildSchedule(NOW, [[-1, 1, 'unknown']])},
   ],
 ])('still offers a restroom that is %s', (_, overrides) => {
-  const near = buildAt(100, overrides);
+  const near = buildRestroomAt(100, overrides);
 
-  expect(select([near, buildAt(500)]).nearest.restroom).toBe(near);
+  expect(
+    selectAtUserPosition([near, buildRestroomAt(500)]).nearest.restroom,
+  ).toBe(near);
 });
 
 test('prefers a farther restroom that matches the filters', () => {
-  const accessible = buildAt(9000, {wheelchair: 'yes'});
+  const accessible = buildRestroomAt(9000, {wheelchair: 'yes'});
 
-  expect(select([buildAt(100), accessible], WHEELCHAIR)).toMatchObject({
+  expect(
+    selectAtUserPosition([buildRestroomAt(100), accessible], WHEELCHAIR),
+  ).toMatchObject({
     nearest: {restroom: accessible},
     areFiltersIgnored: false,
   });
 });
 
 test('ignores the filters when the only match is beyond 10 km', () => {
-  const near = buildAt(100);
-  const accessible = buildAt(10_100, {wheelchair: 'yes'});
+  const near = buildRestroomAt(100);
+  const accessible = buildRestroomAt(10_100, {wheelchair: 'yes'});
 
-  expect(select([near, accessible], WHEELCHAIR)).toMatchObject({
+  expect(selectAtUserPosition([near, accessible], WHEELCHAIR)).toMatchObject({
     nearest: {restroom: near},
     areFiltersIgnored: true,
   });
 });
 
 test('is empty with nothing within 5 km, and names the nearest within 10 km', () => {
-  const restroom = buildAt(5100);
+  const restroom = buildRestroomAt(5100);
 
-  expect(select([restroom])).toMatchObject({
+  expect(selectAtUserPosition([restroom])).toMatchObject({
     kind: 'empty',
     nearestKnown: {restroom},
   });
 });
 
 test('names no restroom beyond 10 km', () => {
-  expect(select([buildAt(10_100)])).toEqual({
+  expect(selectAtUserPosition([buildRestroomAt(10_100)])).toEqual({
     kind: 'empty',
     nearestKnown: null,
   });
 });
 
 test('reaches past 5 km when the nearer restrooms are closed', () => {
-  const open = buildAt(8000);
+  const open = buildRestroomAt(8000);
 
-  expect(select([buildClosedAt(100), open]).nearest.restroom).toBe(open);
+  expect(
+    selectAtUserPosition([buildClosedRestroomAt(100), open]).nearest.restroom,
+  ).toBe(open);
 });
 
 test('names the restroom that opens first when all are closed', () => {
-  const firstToOpen = buildClosedAt(900, 2);
+  const firstToOpen = buildClosedRestroomAt(900, 2);
 
-  expect(select([buildClosedAt(100, 8), firstToOpen])).toMatchObject({
+  expect(
+    selectAtUserPosition([buildClosedRestroomAt(100, 8), firstToOpen]),
+  ).toMatchObject({
     kind: 'allUnavailable',
     firstToOpen: {restroom: firstToOpen},
   });
 });
 
 test('never says that a gone restroom opens first', () => {
-  const gone = {...buildClosedAt(100), status: 'reportedGone'};
+  const gone = {...buildClosedRestroomAt(100), status: 'reportedGone'};
 
-  expect(select([gone])).toEqual({kind: 'allUnavailable', firstToOpen: null});
+  expect(selectAtUserPosition([gone])).toEqual({
+    kind: 'allUnavailable',
+    firstToOpen: null,
+  });
 });
 
 test('offers two alternatives regardless of the filters', () => {
-  const others = [buildAt(100), buildAt(200), buildAt(300)];
-  const accessible = buildAt(900, {wheelchair: 'yes'});
+  const others = [
+    buildRestroomAt(100),
+    buildRestroomAt(200),
+    buildRestroomAt(300),
+  ];
+  const accessible = buildRestroomAt(900, {wheelchair: 'yes'});
 
   expect(listAlternatives([...others, accessible], WHEELCHAIR)).toEqual(
     others.slice(0, 2),
@@ -129,14 +146,19 @@ test('offers two alternatives regardless of the filters', () => {
 });
 
 test('skips an alternative within 15 m of one already offered', () => {
-  const restrooms = [100, 110, 200, 214, 300].map(meters => buildAt(meters));
+  const restrooms = [100, 110, 200, 214, 300].map(meters =>
+    buildRestroomAt(meters),
+  );
 
   expect(listAlternatives(restrooms)).toEqual([restrooms[2], restrooms[4]]);
 });
 
 test('lists accessible alternatives first when the wheelchair filter was ignored', () => {
-  const [nearest, other] = [buildAt(100), buildAt(200)];
-  const accessibleButPaid = buildAt(900, {wheelchair: 'yes', fee: 'paid'});
+  const [nearest, other] = [buildRestroomAt(100), buildRestroomAt(200)];
+  const accessibleButPaid = buildRestroomAt(900, {
+    wheelchair: 'yes',
+    fee: 'paid',
+  });
 
   expect(
     listAlternatives([nearest, other, accessibleButPaid], {
@@ -157,7 +179,7 @@ describe('for any restrooms and filters', () => {
         fee: fc.constantFrom('free', 'paid', 'unknown'),
       })
       .map(({meters, bearing, ...fields}) =>
-        buildRestroom({...positionAt(meters, bearing), ...fields}),
+        buildRestroom({...getPositionAt(meters, bearing), ...fields}),
       ),
     {maxLength: 20},
   );
@@ -173,7 +195,7 @@ describe('for any restrooms and filters', () => {
         restroomsArbitrary,
         filtersArbitrary,
         (restrooms, filters) => {
-          const selection = select(restrooms, filters);
+          const selection = selectAtUserPosition(restrooms, filters);
           fc.pre(selection.kind === 'found');
 
           const nearerMatches = restrooms.filter(
@@ -197,9 +219,9 @@ describe('for any restrooms and filters', () => {
         restroomsArbitrary,
         filtersArbitrary,
         (restrooms, filters) => {
-          expect(select([...restrooms].reverse(), filters)).toEqual(
-            select(restrooms, filters),
-          );
+          expect(
+            selectAtUserPosition([...restrooms].reverse(), filters),
+          ).toEqual(selectAtUserPosition(restrooms, filters));
         },
       ),
       {seed: 1},

@@ -5,7 +5,7 @@ import type {OpeningSchedule} from '@/api/generated';
 
 dayjs.extend(utc);
 
-export const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns a UTC date whose fields read as the restroom's wall clock. */
 export function convertToLocalTime(

@@ -1,10 +1,6 @@
 import type {OpeningSchedule} from '@/api/generated';
 
-import {
-  DAY_MILLISECONDS,
-  convertToLocalTime,
-  formatClockTime,
-} from './localTime';
+import {DAY_MS, convertToLocalTime, formatClockTime} from './localTime';
 
 export type OpenState =
   | {kind: 'open'; openUntil: number; isClosingTimeKnown: boolean}
@@ -51,7 +47,7 @@ export function formatOpenState(
   }
 
   if (state.kind === 'open') {
-    if (state.openUntil - now >= DAY_MILLISECONDS) {
+    if (state.openUntil - now >= DAY_MS) {
       return 'Open 24 hours';
     }
     const closingTime = convertToLocalTime(state.openUntil, schedule);
@@ -65,7 +61,7 @@ export function formatOpenState(
   }
   const openingTime = convertToLocalTime(state.opensAt, schedule);
   const clockTime = formatClockTime(openingTime, uses24HourClock);
-  const waitDays = (state.opensAt - now) / DAY_MILLISECONDS;
+  const waitDays = (state.opensAt - now) / DAY_MS;
   if (waitDays < 1) {
     return `Closed · opens ${clockTime}`;
   }

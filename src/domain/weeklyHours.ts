@@ -2,11 +2,7 @@ import type {Dayjs} from 'dayjs';
 
 import type {OpeningSchedule} from '@/api/generated';
 
-import {
-  DAY_MILLISECONDS,
-  convertToLocalTime,
-  formatClockTime,
-} from './localTime';
+import {DAY_MS, convertToLocalTime, formatClockTime} from './localTime';
 
 export interface DailyHours {
   weekday: string;
@@ -33,7 +29,7 @@ const UNKNOWN_HOURS = 'Unknown';
 function clipToDay(interval: LocalInterval, dayStart: Dayjs): LocalInterval[] {
   const {start, end} = interval;
   const dayEnd = dayStart.add(1, 'day');
-  if (end.diff(start) < DAY_MILLISECONDS) {
+  if (end.diff(start) < DAY_MS) {
     return start.isSame(dayStart, 'day') ? [interval] : [];
   }
   if (!start.isBefore(dayEnd) || !end.isAfter(dayStart)) {
@@ -52,7 +48,7 @@ function formatInterval(
   {start, end, isOpen}: LocalInterval,
   uses24HourClock: boolean,
 ): string {
-  if (end.diff(start) === DAY_MILLISECONDS) {
+  if (end.diff(start) === DAY_MS) {
     return isOpen ? 'Open 24 hours' : UNKNOWN_HOURS;
   }
   const range = `${formatClockTime(start, uses24HourClock)} – ${formatClockTime(end, uses24HourClock)}`;

@@ -1,12 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
-import {buildRestroom, positionAt} from '@test/builders';
+import {buildRestroom, getPositionAt} from '@test/builders';
 import {pressButton} from '@test/controls';
 import {renderApp} from '@test/renderApp';
 
 async function openSheet() {
-  const app = await renderApp({restrooms: [buildRestroom(positionAt(100))]});
+  const app = await renderApp({restrooms: [buildRestroom(getPositionAt(100))]});
   await pressButton(/^Go Now, .*\d/);
   await screen.findByLabelText(/^Go to /);
   return app;

@@ -1,4 +1,4 @@
-import {USER_POSITION, buildRestroom, positionAt} from '@test/builders';
+import {USER_POSITION, buildRestroom, getPositionAt} from '@test/builders';
 
 import {getCoverage, selectNewerSnapshot} from './RestroomSnapshot';
 
@@ -8,7 +8,7 @@ test.each([
   [499, 49_500],
   [500, 990],
 ])('a reply of %d restrooms covers %d m', (count, expectedMeters) => {
-  const restrooms = Array(count).fill(buildRestroom(positionAt(1000)));
+  const restrooms = Array(count).fill(buildRestroom(getPositionAt(1000)));
 
   expect(getCoverage(AREA, restrooms).radiusMeters).toBeCloseTo(expectedMeters);
 });

@@ -1,4 +1,4 @@
-import {USER_POSITION, buildRestroom, positionAt} from '@test/builders';
+import {USER_POSITION, buildRestroom, getPositionAt} from '@test/builders';
 
 import {mergeRestrooms} from './mergeRestrooms';
 
@@ -21,8 +21,8 @@ test('the newest snapshot decides, whatever the order given', () => {
 });
 
 test('a newer snapshot removes only the restrooms inside its coverage', () => {
-  const inside = buildRestroom(positionAt(900));
-  const outside = buildRestroom(positionAt(1100));
+  const inside = buildRestroom(getPositionAt(900));
+  const outside = buildRestroom(getPositionAt(1100));
 
   const merged = mergeRestrooms(
     [buildSnapshot(1, [inside, outside]), buildSnapshot(2, [], COVERAGE)],

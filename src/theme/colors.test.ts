@@ -4,27 +4,27 @@ const SURFACES = ['background', 'surface', 'surface-muted'];
 const TONES = ['primary', 'success', 'warning', 'danger'];
 const TINTS = TONES.map(tone => `${tone}-subtle`);
 
-function combine(foregrounds, backgrounds) {
+function listPairs(foregrounds, backgrounds) {
   return foregrounds.flatMap(foreground =>
     backgrounds.map(background => [foreground, background]),
   );
 }
 
 const TEXT_PAIRS = [
-  ...combine(
+  ...listPairs(
     ['text-primary', 'text-secondary', 'primary'],
     [...SURFACES, ...TINTS],
   ),
-  ...combine(['success', 'warning', 'danger'], SURFACES),
+  ...listPairs(['success', 'warning', 'danger'], SURFACES),
   ...TONES.map(tone => [tone, `${tone}-subtle`]),
-  ...combine(['background'], ['text-primary', 'warning']),
+  ...listPairs(['background'], ['text-primary', 'warning']),
   ['on-primary', 'primary'],
   ['on-hero', 'hero'],
 ];
 
 const GRAPHIC_PAIRS = [
-  ...combine(['on-pin'], ['pin-permanent', 'pin-portable', 'pin-stale']),
-  ...combine(['border-strong', 'pin-portable'], ['background', 'surface']),
+  ...listPairs(['on-pin'], ['pin-permanent', 'pin-portable', 'pin-stale']),
+  ...listPairs(['border-strong', 'pin-portable'], ['background', 'surface']),
   ['on-hero', 'hero-track'],
 ];
 

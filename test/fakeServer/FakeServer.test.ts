@@ -2,7 +2,7 @@ import {createApiClient} from '@/api/createApiClient';
 import {createNote, getRestroom, listNearbyRestrooms} from '@/api/generated';
 import {classifyFailure, getApiError} from '@/api/requestFailure';
 
-import {USER_POSITION, buildRestroom, positionAt} from '../builders';
+import {USER_POSITION, buildRestroom, getPositionAt} from '../builders';
 import {createTestEnvironment} from '../createTestEnvironment';
 import {ROUTES} from './operations';
 
@@ -29,7 +29,7 @@ test('has a handler for exactly the operations in openapi.json', () => {
 
 test('lists the restrooms within the radius, nearest first', async () => {
   const restrooms = [900, 300, 2000].map(meters =>
-    buildRestroom(positionAt(meters)),
+    buildRestroom(getPositionAt(meters)),
   );
   const {client} = setUp(restrooms);
 

@@ -2,13 +2,13 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {evictKnownRestroom} from '@/offline/restroomCache';
 
-import {buildRestroom, positionAt} from '@test/builders';
+import {buildRestroom, getPositionAt} from '@test/builders';
 import {createTestEnvironment} from '@test/createTestEnvironment';
 import {findGoNowButton, getMarker, panMap} from '@test/mapScreen';
 import {renderApp} from '@test/renderApp';
 
 const HOME = buildRestroom({name: 'Home'});
-const AWAY = buildRestroom({name: 'Away', ...positionAt(300_000)});
+const AWAY = buildRestroom({name: 'Away', ...getPositionAt(300_000)});
 
 async function renderWithCache() {
   const app = await renderApp({restrooms: [HOME, AWAY]});
@@ -20,7 +20,7 @@ describe('fetching', () => {
   test('a short walk makes no request', async () => {
     const {services, server} = await renderWithCache();
 
-    await act(async () => services.location.emitFix(positionAt(150)));
+    await act(async () => services.location.emitFix(getPositionAt(150)));
 
     expect(server.getRequests('listNearbyRestrooms')).toHaveLength(1);
   });
@@ -28,7 +28,7 @@ describe('fetching', () => {
   test('a long move fetches around the new position', async () => {
     const {services} = await renderWithCache();
 
-    await act(async () => services.location.emitFix(positionAt(299_000)));
+    await act(async () => services.location.emitFix(getPositionAt(299_000)));
 
     expect(await findGoNowButton('Away')).toBeEnabled();
   });
@@ -36,7 +36,7 @@ describe('fetching', () => {
   test('a pan inside the fetched area makes no request', async () => {
     const {server} = await renderWithCache();
 
-    await panMap(positionAt(20_000));
+    await panMap(getPositionAt(20_000));
 
     expect(server.getRequests('listNearbyRestrooms')).toHaveLength(1);
   });
@@ -46,7 +46,7 @@ describe('fetching', () => {
     const accessible = buildRestroom({
       name: 'Accessible',
       wheelchair: 'yes',
-      ...positionAt(4000),
+      ...getPositionAt(4000),
     });
     const {user} = await renderApp({restrooms: [...crowd, accessible]});
     await findGoNowButton('Restroom');

@@ -1,17 +1,17 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
-import {USER_POSITION, buildRestroom, positionAt} from '@test/builders';
+import {USER_POSITION, buildRestroom, getPositionAt} from '@test/builders';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {findGoNowButton} from '@test/mapScreen';
 import {buildSchedule} from '@test/openingSchedules';
 import {renderApp} from '@test/renderApp';
 
-const NEAR = buildRestroom({name: 'Near', ...positionAt(300)});
+const NEAR = buildRestroom({name: 'Near', ...getPositionAt(300)});
 const FAR = buildRestroom({
   name: 'Far',
   accessRestriction: 'customers',
-  ...positionAt(900),
+  ...getPositionAt(900),
 });
 
 async function openConfirmation(restrooms = [FAR, NEAR]) {
@@ -99,7 +99,7 @@ describe('the confirm sheet', () => {
   test('keeps its restroom when another becomes nearer', async () => {
     const {services} = await openConfirmation();
 
-    await act(async () => services.location.emitFix(positionAt(650)));
+    await act(async () => services.location.emitFix(getPositionAt(650)));
 
     expect(screen.getByRole('heading', {name: 'Near'})).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ describe('the confirm sheet', () => {
   test('closes when a new fix shows that the user is elsewhere', async () => {
     const {services} = await openConfirmation();
 
-    await act(async () => services.location.emitFix(positionAt(4000)));
+    await act(async () => services.location.emitFix(getPositionAt(4000)));
 
     expect(screen.queryByRole('heading', {name: 'Near'})).toBeNull();
     expect(await findGoNowButton('Far')).toBeOnTheScreen();
@@ -145,7 +145,7 @@ describe('without a usable restroom', () => {
   });
 
   test('a restroom within 10 km is offered as the nearest known', async () => {
-    await renderApp({restrooms: [{...FAR, ...positionAt(7000)}]});
+    await renderApp({restrooms: [{...FAR, ...getPositionAt(7000)}]});
 
     expect(await screen.findByText('Nearest known')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: /^Far, 7 km/})).toBeOnTheScreen();

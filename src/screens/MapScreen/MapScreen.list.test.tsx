@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {buildRestroom, positionAt} from '@test/builders';
+import {buildRestroom, getPositionAt} from '@test/builders';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {findGoNowButton, panMap} from '@test/mapScreen';
 import {renderApp} from '@test/renderApp';
@@ -9,9 +9,9 @@ const KIOSK = buildRestroom({name: 'Töölö kiosk', fee: 'free'});
 const CABIN = buildRestroom({
   type: 'portable',
   accessRestriction: 'key',
-  ...positionAt(400, 180),
+  ...getPositionAt(400, 180),
 });
-const DISTANT = buildRestroom({name: 'Airport', ...positionAt(15_000)});
+const DISTANT = buildRestroom({name: 'Airport', ...getPositionAt(15_000)});
 
 async function renderMap() {
   const app = await renderApp({restrooms: [DISTANT, CABIN, KIOSK]});

@@ -2,18 +2,18 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {getDistanceMeters} from '@/domain/geometry';
 
-import {USER_POSITION, buildRestroom, positionAt} from '@test/builders';
+import {USER_POSITION, buildRestroom, getPositionAt} from '@test/builders';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {findGoNowButton, getMapProps, getMarker, panMap} from '@test/mapScreen';
 import {renderApp} from '@test/renderApp';
 
-const KIOSK = buildRestroom({name: 'Kiosk', ...positionAt(100)});
+const KIOSK = buildRestroom({name: 'Kiosk', ...getPositionAt(100)});
 const LIBRARY = buildRestroom({
   name: 'Library',
   wheelchair: 'yes',
-  ...positionAt(300, 90),
+  ...getPositionAt(300, 90),
 });
-const CABIN = buildRestroom({type: 'portable', ...positionAt(400, 180)});
+const CABIN = buildRestroom({type: 'portable', ...getPositionAt(400, 180)});
 
 async function renderMap(options = {}) {
   const app = await renderApp({restrooms: [KIOSK, LIBRARY, CABIN], ...options});
@@ -51,7 +51,7 @@ describe('the map', () => {
   });
 
   test('a cluster zooms in until its pins separate', async () => {
-    const neighbor = buildRestroom(positionAt(340, 90));
+    const neighbor = buildRestroom(getPositionAt(340, 90));
     const {user} = await renderMap({restrooms: [KIOSK, LIBRARY, neighbor]});
 
     await user.press(screen.getByRole('button', {name: '2 restrooms'}));
@@ -61,7 +61,7 @@ describe('the map', () => {
 
   test('mounts at most 80 markers for 500 restrooms', async () => {
     const crowd = Array.from({length: 499}, (_, index) =>
-      buildRestroom(positionAt(150 + 50 * Math.sqrt(index), index * 137.5)),
+      buildRestroom(getPositionAt(150 + 50 * Math.sqrt(index), index * 137.5)),
     );
 
     await renderMap({restrooms: [KIOSK, ...crowd]});
@@ -73,7 +73,7 @@ describe('the map', () => {
     const {services} = await renderMap();
     const previousMarkers = getMapProps().markers;
 
-    await act(async () => services.location.emitFix(positionAt(30)));
+    await act(async () => services.location.emitFix(getPositionAt(30)));
 
     const replacedIds = getMapProps()
       .markers.filter(marker => !previousMarkers.includes(marker))
@@ -83,8 +83,8 @@ describe('the map', () => {
 
   test('explains missing streets and draws distance rings', async () => {
     await renderApp({
-      location: positionAt(30_000),
-      restrooms: [buildRestroom(positionAt(30_100))],
+      location: getPositionAt(30_000),
+      restrooms: [buildRestroom(getPositionAt(30_100))],
     });
 
     expect(
@@ -120,29 +120,29 @@ describe('the camera', () => {
     const {services} = await renderApp();
     await findGoNowButton('No restroom');
 
-    await act(async () => services.location.emitFix(positionAt(3000)));
+    await act(async () => services.location.emitFix(getPositionAt(3000)));
 
-    expect(getCameraDistanceMeters(positionAt(3000))).toBeLessThan(500);
+    expect(getCameraDistanceMeters(getPositionAt(3000))).toBeLessThan(500);
   });
 
   test('stays where the user panned it', async () => {
     const {services} = await renderMap();
     const {camera} = getMapProps();
-    await panMap(positionAt(5000));
+    await panMap(getPositionAt(5000));
 
-    await act(async () => services.location.emitFix(positionAt(200, 270)));
+    await act(async () => services.location.emitFix(getPositionAt(200, 270)));
 
     expect(getMapProps().camera).toBe(camera);
   });
 
   test('returns to the user on request', async () => {
     const {services, user} = await renderMap();
-    await panMap(positionAt(5000));
-    await act(async () => services.location.emitFix(positionAt(30_000)));
+    await panMap(getPositionAt(5000));
+    await act(async () => services.location.emitFix(getPositionAt(30_000)));
 
     await user.press(screen.getByRole('button', {name: 'Show my location'}));
 
-    expect(getCameraDistanceMeters(positionAt(30_000))).toBeLessThan(500);
+    expect(getCameraDistanceMeters(getPositionAt(30_000))).toBeLessThan(500);
   });
 
   test('selects the pin that the route names', async () => {

@@ -5,7 +5,7 @@ import {
   USER_POSITION,
   buildRestroom,
   buildRestroomDetail,
-  positionAt,
+  getPositionAt,
 } from '@test/builders';
 import {fillField, pressButton, pressControl} from '@test/controls';
 import {createTestEnvironment} from '@test/createTestEnvironment';
@@ -76,19 +76,19 @@ it('saves every field at the current location', async () => {
 it('moves the pin to a tap on the map', async () => {
   const {server} = await renderForm();
 
-  fireEvent(screen.getByTestId('map'), 'press', positionAt(40));
+  fireEvent(screen.getByTestId('map'), 'press', getPositionAt(40));
   await pressButton('Save');
 
-  expect(await getSavedBody(server)).toMatchObject(positionAt(40));
+  expect(await getSavedBody(server)).toMatchObject(getPositionAt(40));
 });
 
 it('places the pin at a fix that arrives after the form opens', async () => {
   const {server, services} = await renderForm({location: 'pending'});
 
-  act(() => services.location.emitFix(positionAt(70)));
+  act(() => services.location.emitFix(getPositionAt(70)));
   await pressButton('Save');
 
-  expect(await getSavedBody(server)).toMatchObject(positionAt(70));
+  expect(await getSavedBody(server)).toMatchObject(getPositionAt(70));
 });
 
 it('does not place the pin at an old fix', async () => {
@@ -97,10 +97,10 @@ it('does not place the pin at an old fix', async () => {
   act(() =>
     services.location.emitFix(USER_POSITION, {timestamp: Date.now() - HOUR_MS}),
   );
-  act(() => services.location.emitFix(positionAt(3000)));
+  act(() => services.location.emitFix(getPositionAt(3000)));
   await pressButton('Save');
 
-  expect(await getSavedBody(server)).toMatchObject(positionAt(3000));
+  expect(await getSavedBody(server)).toMatchObject(getPositionAt(3000));
 });
 
 it('requires manual placement when location is denied', async () => {

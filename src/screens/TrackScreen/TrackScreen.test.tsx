@@ -1,6 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
-import {buildRestroom, positionAt} from '@test/builders';
+import {buildRestroom, getPositionAt} from '@test/builders';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {FakeApiError} from '@test/fakeServer';
 import {findGoNowButton, getMapProps} from '@test/mapScreen';
@@ -16,7 +16,7 @@ const FILE = {
 
 function buildItem(distanceAlongMeters, fields) {
   return {
-    restroom: buildRestroom({...positionAt(distanceAlongMeters), ...fields}),
+    restroom: buildRestroom({...getPositionAt(distanceAlongMeters), ...fields}),
     distanceAlongMeters,
     offsetMeters: 80,
   };
@@ -35,7 +35,7 @@ async function renderTrack(items = [CAFE, HUT]) {
     name: 'Long ride',
     lengthMeters: LENGTH_METERS,
     line: [0, LENGTH_METERS].map(distanceAlongMeters => ({
-      ...positionAt(distanceAlongMeters),
+      ...getPositionAt(distanceAlongMeters),
       distanceAlongMeters,
     })),
     items,
@@ -200,7 +200,7 @@ describe('the saved route', () => {
   test('serves Go Now at its far end, offline and after a restart', async () => {
     const {services, setOnline, restartApp} = await renderImportedTrack();
     await setOnline(false);
-    await act(async () => services.location.emitFix(positionAt(89_000)));
+    await act(async () => services.location.emitFix(getPositionAt(89_000)));
 
     await restartApp();
 

@@ -18,7 +18,7 @@ export interface RenderOptions extends TestEnvironmentOptions {
 }
 
 /** Renders `createElement`'s result with new app dependencies, as a launch does. */
-export async function launch(
+export async function launchApp(
   options: RenderOptions,
   createElement: (dependencies: AppDependencies) => ReactElement,
 ) {
