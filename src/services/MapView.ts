@@ -46,6 +46,8 @@ export interface MapViewProps {
   markers: MapMarker[];
   circles?: MapCircle[];
   lines?: MapLine[];
+  /** Lifts the map vendor's logo and legal link, which must stay visible, by this many dp. */
+  logoBottom?: number;
   /** Called when the camera comes to rest, whatever moved it. */
   onCameraChange?: (camera: MapCamera) => void;
   /** Called when the user drags the map. */

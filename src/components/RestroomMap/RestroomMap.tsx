@@ -25,7 +25,7 @@ const MIN_RING_SPACING = 50;
 
 interface RestroomMapProps extends Omit<
   MapViewProps,
-  'colorScheme' | 'isInteractive'
+  'colorScheme' | 'isInteractive' | 'logoBottom'
 > {
   isInteractive?: boolean;
   /** Lifts the credit above whatever covers the bottom of the map. */
@@ -61,6 +61,7 @@ export function RestroomMap({
   const {fix} = useUserLocation();
   const units = useDistanceUnits();
   const [camera, setCamera] = useState(mapProps.initialCamera);
+  const [captionsHeight, setCaptionsHeight] = useState(0);
   const stableMarkers = useStableMarkers(
     fix ? [...markers, createUserMarker(fix)] : markers,
   );
@@ -88,6 +89,7 @@ export function RestroomMap({
         isInteractive={isInteractive}
         markers={stableMarkers}
         circles={allCircles}
+        logoBottom={creditBottom + captionsHeight}
         onCameraChange={nextCamera => {
           setCamera(nextCamera);
           onCameraChange?.(nextCamera);
@@ -95,7 +97,8 @@ export function RestroomMap({
       />
       <View
         className="pointer-events-none absolute left-5 right-[72px] items-start gap-1"
-        style={{bottom: creditBottom}}>
+        style={{bottom: creditBottom}}
+        onLayout={event => setCaptionsHeight(event.nativeEvent.layout.height)}>
         {hasRings && (
           <MapCaption
             text={`Rings are ${formatDistance(ringSpacingMeters, units)} apart`}

@@ -208,3 +208,12 @@ test('keeps a later pan when the native map is recreated', () => {
   const [target] = moveNativeCamera.mock.lastCall;
   expect((target.center ?? target).longitude).toBeCloseTo(20);
 });
+
+test('lifts the vendor’s logo without moving the centre of the map', () => {
+  expect(renderMap({logoBottom: 130})).toMatchObject(
+    Platform.select({
+      ios: {appleLogoInsets: {bottom: 130}, legalLabelInsets: {bottom: 130}},
+      android: {mapPadding: {top: 130, bottom: 130}},
+    }),
+  );
+});

@@ -19,6 +19,7 @@ export function NativeMapView({
   markers,
   circles = [],
   lines = [],
+  logoBottom = 0,
   onCameraChange,
   onPan,
   onPress,
@@ -70,6 +71,7 @@ export function NativeMapView({
       {size && (
         <MapView
           {...mapEngine.getInitialProps(firstCamera, size)}
+          {...mapEngine.getLogoProps(logoBottom, size)}
           ref={mapRef}
           style={StyleSheet.absoluteFill}
           userInterfaceStyle={colorScheme}

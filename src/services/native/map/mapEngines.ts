@@ -2,21 +2,20 @@ import {Platform} from 'react-native';
 import type MapView from 'react-native-maps';
 import type {Camera, MapViewProps, Region} from 'react-native-maps';
 
-import {
-  MAX_ZOOM,
-  type Size,
-  convertPointToCoordinates,
-} from '@/domain/mercator';
+import {MAX_ZOOM, type Size, fitCamera} from '@/domain/mercator';
 
 import type {MapCamera} from '../../MapView';
 import {toCoordinates, toLatLng} from './latLng';
 
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const ANIMATION_DURATION_MS = 350;
+const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
+const MAX_PADDING_SHARE = 0.45;
 
 /** What differs between MapKit and the Google Maps SDK. */
 interface MapEngine {
   getInitialProps(camera: MapCamera, size: Size): MapViewProps;
+  getLogoProps(bottom: number, size: Size): MapViewProps;
   moveCamera(
     map: MapView,
     camera: MapCamera,
@@ -52,6 +51,11 @@ const MAPKIT_ENGINE: MapEngine = {
     maxZoomLevel: MAX_ZOOM - 1,
   }),
 
+  getLogoProps: bottom => ({
+    appleLogoInsets: {...NO_INSETS, bottom},
+    legalLabelInsets: {...NO_INSETS, bottom},
+  }),
+
   moveCamera: (map, camera, size, isAnimated) =>
     map.animateToRegion(
       toRegion(camera, size),
@@ -71,6 +75,12 @@ const GOOGLE_ENGINE: MapEngine = {
     mapType: 'none',
   }),
 
+  // The camera's centre is that of the padded area, so the top is padded too.
+  getLogoProps(bottom, {height}) {
+    const padding = Math.min(bottom, height * MAX_PADDING_SHARE);
+    return {mapPadding: {...NO_INSETS, top: padding, bottom: padding}};
+  },
+
   moveCamera: (map, camera, _size, isAnimated) =>
     isAnimated
       ? map.animateCamera(toGoogleCamera(camera), {
@@ -82,16 +92,11 @@ const GOOGLE_ENGINE: MapEngine = {
     // The span is east minus west, which is negative across the antimeridian.
     const zoom = getZoom((region.longitudeDelta + 360) % 360 || 360, size);
     // The latitude is the mean of the two edges, not the middle of the view.
-    const topCenter = {
-      lat: region.latitude + region.latitudeDelta / 2,
+    const edges = [-0.5, 0.5].map(side => ({
+      lat: region.latitude + side * region.latitudeDelta,
       lng: region.longitude,
-    };
-    const center = convertPointToCoordinates(
-      {x: size.width / 2, y: size.height},
-      {center: topCenter, zoom},
-      size,
-    );
-    return {center, zoom};
+    }));
+    return {center: fitCamera(edges, size, NO_INSETS, zoom).center, zoom};
   },
 };
 
