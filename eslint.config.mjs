@@ -57,6 +57,10 @@ export default defineConfig(
     files: ['src/**/*.test.{ts,tsx}', 'test/**'],
     extends: [jest.configs['flat/recommended']],
     rules: {
+      'jest/consistent-test-it': [
+        'error',
+        {fn: 'test', withinDescribe: 'test'},
+      ],
       'jest/expect-expect': [
         'error',
         {assertFunctionNames: ['expect', 'expect*', 'fc.assert']},

@@ -13,7 +13,7 @@ const NON_APP_DIRECTORIES = [
 ];
 
 const defaultConfig = getDefaultConfig(__dirname);
-const {assetExts} = defaultConfig.resolver;
+const {assetExts, sourceExts} = defaultConfig.resolver;
 
 function matchDirectory(name) {
   const prefix = path.join(__dirname, name, path.sep);
@@ -28,8 +28,7 @@ module.exports = mergeConfig(defaultConfig, {
   },
   resolver: {
     assetExts: assetExts.filter(extension => extension !== 'svg'),
-    // By default './name' would resolve to name.json before name.ts, unlike in tsc and Jest.
-    sourceExts: ['ts', 'tsx', 'js', 'jsx', 'json', 'svg'],
+    sourceExts: [...sourceExts, 'svg'],
     blockList: NON_APP_DIRECTORIES.map(matchDirectory),
   },
 });

@@ -1,4 +1,4 @@
-const palettes = require('./src/theme/colors.json');
+const palettes = require('./src/theme/palettes.json');
 const fonts = require('./src/theme/fonts.json');
 const typeScale = require('./src/theme/typeScale.json');
 

@@ -5,7 +5,7 @@ import {describeError} from './describeError';
 const createResponseError = (status, data) =>
   new AxiosError('failed', undefined, undefined, {}, {status, data});
 
-it.each([
+test.each([
   [
     'a known code',
     createResponseError(409, {code: 'display_name_taken', message: 'x'}),

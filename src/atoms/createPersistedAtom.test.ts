@@ -18,13 +18,13 @@ function launchStore() {
   return store;
 }
 
-it('has the stored value on its first read', () => {
+test('has the stored value on its first read', () => {
   launchStore().set(countAtom, count => count + 3);
 
   expect(launchStore().get(countAtom)).toBe(3);
 });
 
-it('neither reads nor overwrites another format version', () => {
+test('neither reads nor overwrites another format version', () => {
   const nextCountAtom = createPersistedAtom('count', 'none', 2);
   launchStore().set(countAtom, 3);
 
@@ -36,13 +36,13 @@ it('neither reads nor overwrites another format version', () => {
   });
 });
 
-it('falls back to the initial value when the stored text is not JSON', () => {
+test('falls back to the initial value when the stored text is not JSON', () => {
   storage.setItem('count.v1', '{"trunc');
 
   expect(launchStore().get(countAtom)).toBe(0);
 });
 
-it('does not publish a value that could not be stored', () => {
+test('does not publish a value that could not be stored', () => {
   const store = launchStore();
   jest.spyOn(storage, 'setItem').mockImplementation(() => {
     throw new Error('disk full');

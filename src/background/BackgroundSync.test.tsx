@@ -14,7 +14,7 @@ const submitNote = ({dependencies}) =>
   submitContribution(dependencies, buildNoteCreation(restroom.id, 'Clean'));
 
 describe('the queue is replayed', () => {
-  it('on reconnect', async () => {
+  test('on reconnect', async () => {
     const app = await renderSignedIn({isOnline: false});
     await submitNote(app);
 
@@ -23,7 +23,7 @@ describe('the queue is replayed', () => {
     expect(app.server.notes).toHaveLength(1);
   });
 
-  it('on foreground', async () => {
+  test('on foreground', async () => {
     const app = await renderSignedIn();
     app.server.disconnect('createNote', {times: 1});
     await submitNote(app);
@@ -34,7 +34,7 @@ describe('the queue is replayed', () => {
     expect(app.server.notes).toHaveLength(1);
   });
 
-  it('at launch', async () => {
+  test('at launch', async () => {
     const app = await renderSignedIn();
     app.server.disconnect('createNote', {times: 1});
     await submitNote(app);
@@ -46,7 +46,7 @@ describe('the queue is replayed', () => {
 });
 
 describe('points', () => {
-  it('appear only once the server has credited them', async () => {
+  test('appear only once the server has credited them', async () => {
     const app = await renderSignedIn({isOnline: false});
     app.server.override('createNote', (_request, next) => ({
       ...next(),
@@ -62,7 +62,7 @@ describe('points', () => {
     ).toBeOnTheScreen();
   });
 
-  it('open the celebration on a promotion', async () => {
+  test('open the celebration on a promotion', async () => {
     const app = await renderSignedIn();
     app.server.override('createNote', (_request, next) => ({
       ...next(),
@@ -74,7 +74,7 @@ describe('points', () => {
     expect(await screen.findByText(/You’re a Stall Scout/)).toBeOnTheScreen();
   });
 
-  it('delay the celebration until an open form closes', async () => {
+  test('delay the celebration until an open form closes', async () => {
     const app = await renderSignedIn({
       route: {name: 'NoteForm', params: {restroomId: restroom.id}},
     });
@@ -92,7 +92,7 @@ describe('points', () => {
 });
 
 describe('live updates', () => {
-  it('show a pin that someone else adds', async () => {
+  test('show a pin that someone else adds', async () => {
     const {server} = await renderApp({restrooms: [restroom]});
     await screen.findAllByRole('button', {name: /Market hall/});
     const added = buildRestroom({name: 'Harbour kiosk'});
@@ -109,7 +109,7 @@ describe('live updates', () => {
     ).not.toHaveLength(0);
   });
 
-  it('release the socket in the background', async () => {
+  test('release the socket in the background', async () => {
     const {server} = await renderApp();
 
     await changeAppState('background');
@@ -117,7 +117,7 @@ describe('live updates', () => {
     expect(server.sockets.filter(({isOpen}) => isOpen)).toEqual([]);
   });
 
-  it('resume in the foreground', async () => {
+  test('resume in the foreground', async () => {
     const {server} = await renderApp();
     await changeAppState('background');
 

@@ -20,7 +20,7 @@ function observeQuery(queryFn) {
   return {observer, batcher: createRefreshBatcher(queryClient)};
 }
 
-it('refetches once for a burst of changes', async () => {
+test('refetches once for a burst of changes', async () => {
   const queryFn = jest.fn(async () => 'new');
   const {batcher} = observeQuery(queryFn);
 
@@ -30,7 +30,7 @@ it('refetches once for a burst of changes', async () => {
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
-it('lets a slow read finish while changes keep arriving', async () => {
+test('lets a slow read finish while changes keep arriving', async () => {
   const {observer, batcher} = observeQuery(
     () =>
       new Promise(resolve => setTimeout(resolve, 3 * BATCH_DELAY_MS, 'new')),

@@ -28,13 +28,13 @@ function buildNotification() {
 const emitNotification = (server, notification) =>
   act(async () => server.emit({type: 'notification', notification}));
 
-it('asks for no permission at launch', async () => {
+test('asks for no permission at launch', async () => {
   const {services} = await renderSignedIn();
 
   expect(services.notifications.requestPermission).not.toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   ['asks for permission', true, 1],
   ['does not ask with notifications off', false, 0],
 ])('%s after a pin is added', async (_name, pushEnabled, expectedCount) => {
@@ -47,7 +47,7 @@ it.each([
   );
 });
 
-it('displays a repeated message once, also after a restart', async () => {
+test('displays a repeated message once, also after a restart', async () => {
   const {server, services, restartApp} = await renderSignedIn();
   const notification = buildNotification();
   await emitNotification(server, notification);
@@ -58,7 +58,7 @@ it('displays a repeated message once, also after a restart', async () => {
   expect(services.notifications.displayNotification).toHaveBeenCalledTimes(1);
 });
 
-it('displays a promotion that was earned elsewhere', async () => {
+test('displays a promotion that was earned elsewhere', async () => {
   const {server, services} = await renderSignedIn();
 
   await emitNotification(server, {...buildNotification(), kind: 'promotion'});
@@ -66,7 +66,7 @@ it('displays a promotion that was earned elsewhere', async () => {
   expect(services.notifications.displayNotification).toHaveBeenCalledTimes(1);
 });
 
-it('skips a promotion that the app celebrates, even when the message comes first', async () => {
+test('skips a promotion that the app celebrates, even when the message comes first', async () => {
   const app = await renderSignedIn();
   app.server.override('createNote', (_request, next) => {
     app.server.emit({
@@ -82,7 +82,7 @@ it('skips a promotion that the app celebrates, even when the message comes first
   expect(app.services.notifications.displayNotification).not.toHaveBeenCalled();
 });
 
-it('acknowledges a message', async () => {
+test('acknowledges a message', async () => {
   const {server} = await renderSignedIn();
   const notification = buildNotification();
 
@@ -94,7 +94,7 @@ it('acknowledges a message', async () => {
   });
 });
 
-it('shows a message in the app when permission is denied', async () => {
+test('shows a message in the app when permission is denied', async () => {
   const environment = createTestEnvironment({isSignedIn: true});
   environment.services.notifications.requestPermission.mockResolvedValue(false);
   await renderApp({environment});
@@ -104,7 +104,7 @@ it('shows a message in the app when permission is denied', async () => {
   expect(await screen.findByText(/You got a high-five/)).toBeOnTheScreen();
 });
 
-it('shows a message in the app when the device fails to display it', async () => {
+test('shows a message in the app when the device fails to display it', async () => {
   const {server, services} = await renderSignedIn();
   services.notifications.displayNotification.mockRejectedValue(
     new Error('display failed'),
@@ -115,7 +115,7 @@ it('shows a message in the app when the device fails to display it', async () =>
   expect(await screen.findByText(/You got a high-five/)).toBeOnTheScreen();
 });
 
-it('displays a message from a push service that the entry point hands in', async () => {
+test('displays a message from a push service that the entry point hands in', async () => {
   const environment = createTestEnvironment({isSignedIn: true});
   const push = new FakePushService();
   environment.services.push = push;
@@ -126,7 +126,7 @@ it('displays a message from a push service that the entry point hands in', async
   expect(services.notifications.displayNotification).toHaveBeenCalledTimes(1);
 });
 
-it('opens the restroom when its notification is tapped', async () => {
+test('opens the restroom when its notification is tapped', async () => {
   const {server, services} = await renderSignedIn();
   await emitNotification(server, buildNotification());
   const [{url}] = services.notifications.displayNotification.mock.lastCall;

@@ -2,7 +2,7 @@ import openapi from '../../server/openapi.json';
 import {TEXT_RULES, validateText} from './textRules';
 
 describe('TEXT_RULES', () => {
-  it.each([
+  test.each([
     ['restroomName', 'RestroomCreate', 'name'],
     ['hours', 'RestroomCreate', 'hours'],
     ['accessNote', 'RestroomCreate', 'accessNote'],
@@ -20,15 +20,15 @@ describe('TEXT_RULES', () => {
 describe('validateText', () => {
   const rule = {minLength: 2, maxLength: 3};
 
-  it('counts an emoji once', () => {
+  test('counts an emoji once', () => {
     expect(validateText('🚻🚻🚻', rule)).toBe(true);
   });
 
-  it('does not count surrounding whitespace', () => {
+  test('does not count surrounding whitespace', () => {
     expect(validateText('  a \n', rule)).toBe('Use at least 2 characters.');
   });
 
-  it('names the limit that the text exceeds', () => {
+  test('names the limit that the text exceeds', () => {
     expect(validateText('abcd', rule)).toBe('Keep it to 3 characters.');
   });
 });

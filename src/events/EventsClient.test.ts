@@ -24,14 +24,14 @@ async function startClient(userId) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-it('sends the token in a message and not in the URL', async () => {
+test('sends the token in a message and not in the URL', async () => {
   await startClient(USER_ID);
 
   expect(getSocket().url).toBe('wss://api.example.com/events');
   expect(listSentTokens()).toHaveLength(1);
 });
 
-it('subscribes a guest without authenticating', async () => {
+test('subscribes a guest without authenticating', async () => {
   client.setAreas(AREAS);
 
   await startClient(null);
@@ -39,7 +39,7 @@ it('subscribes a guest without authenticating', async () => {
   expect(getSocket().sentMessages).toEqual([{type: 'subscribe', areas: AREAS}]);
 });
 
-it('subscribes again after a dropped connection', async () => {
+test('subscribes again after a dropped connection', async () => {
   await startClient(null);
   client.setAreas(AREAS);
 
@@ -50,7 +50,7 @@ it('subscribes again after a dropped connection', async () => {
   expect(getSocket().sentMessages).toEqual([{type: 'subscribe', areas: AREAS}]);
 });
 
-it('asks for a refresh after a dropped connection', async () => {
+test('asks for a refresh after a dropped connection', async () => {
   const listener = jest.fn();
   client.onMessage(listener);
   await startClient(null);
@@ -61,7 +61,7 @@ it('asks for a refresh after a dropped connection', async () => {
   expect(listener.mock.calls).toEqual([[{type: 'refreshNeeded'}]]);
 });
 
-it('backs off while the server is unreachable', async () => {
+test('backs off while the server is unreachable', async () => {
   app.server.setReachable(false);
 
   await startClient(null);
@@ -71,7 +71,7 @@ it('backs off while the server is unreachable', async () => {
   expect(app.server.sockets.length).toBeLessThan(20);
 });
 
-it('does not reconnect after it is stopped', async () => {
+test('does not reconnect after it is stopped', async () => {
   await startClient(null);
 
   client.stop();
@@ -80,7 +80,7 @@ it('does not reconnect after it is stopped', async () => {
   expect(app.server.sockets).toMatchObject([{isOpen: false}]);
 });
 
-it('authenticates with a new token when the server refuses the old one', async () => {
+test('authenticates with a new token when the server refuses the old one', async () => {
   await startClient(USER_ID);
 
   app.server.emit({type: 'authenticationFailed'});
@@ -89,7 +89,7 @@ it('authenticates with a new token when the server refuses the old one', async (
   expect(new Set(listSentTokens()).size).toBe(2);
 });
 
-it('disconnects instead of renewing twice in a row', async () => {
+test('disconnects instead of renewing twice in a row', async () => {
   await startClient(USER_ID);
   getSocket().send = () => app.server.emit({type: 'authenticationFailed'});
 

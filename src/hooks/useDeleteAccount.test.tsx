@@ -21,7 +21,7 @@ async function renderWithUnsentPin() {
   };
 }
 
-it('leaves nothing of the account on the phone', async () => {
+test('leaves nothing of the account on the phone', async () => {
   const {result, server, services, getStoredText} = await renderWithUnsentPin();
 
   await act(() => result.current.deletion.mutateAsync());
@@ -32,7 +32,7 @@ it('leaves nothing of the account on the phone', async () => {
   expect(services.secureStorage.items.size).toBe(0);
 });
 
-it('keeps unsent actions when the deletion fails', async () => {
+test('keeps unsent actions when the deletion fails', async () => {
   const {result, server, getStoredText} = await renderWithUnsentPin();
   server.fail('deleteMe');
 

@@ -17,7 +17,7 @@ async function renderList() {
   return {result, fetchPage};
 }
 
-it('appends the next page once however often the list asks', async () => {
+test('appends the next page once however often the list asks', async () => {
   const {result, fetchPage} = await renderList();
 
   act(() => {
@@ -29,7 +29,7 @@ it('appends the next page once however often the list asks', async () => {
   expect(fetchPage).toHaveBeenCalledTimes(2);
 });
 
-it('retries the page that failed', async () => {
+test('retries the page that failed', async () => {
   const {result, fetchPage} = await renderList();
   fetchPage.mockRejectedValueOnce(new Error('offline'));
   act(() => result.current.loadMore());

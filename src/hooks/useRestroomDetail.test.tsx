@@ -57,7 +57,7 @@ const rating = {
   payload: {restroomId: restroom.id, stars: 4},
 };
 
-it('falls back to the cached restroom without a connection', async () => {
+test('falls back to the cached restroom without a connection', async () => {
   const {result, dependencies} = await renderDetail({isOnline: false});
 
   await actAndFlush(() => upsertKnownRestroom(dependencies.store, restroom));
@@ -69,7 +69,7 @@ it('falls back to the cached restroom without a connection', async () => {
   });
 });
 
-it('reports a cached pin that has been deleted and evicts it', async () => {
+test('reports a cached pin that has been deleted and evicts it', async () => {
   const {result, server} = await renderDetail();
   expect(result.current.knownRestroom).toBeDefined();
   server.restrooms = [];
@@ -80,7 +80,7 @@ it('reports a cached pin that has been deleted and evicts it', async () => {
   expect(result.current.knownRestroom).toBeUndefined();
 });
 
-it('does not ask the server about a pin that is still pending', async () => {
+test('does not ask the server about a pin that is still pending', async () => {
   const {result, server, dependencies} = await renderDetail({restrooms: []});
   const {actionQueue, queryClient} = dependencies;
   server.disconnect('createRestroom');
@@ -101,7 +101,7 @@ it('does not ask the server about a pin that is still pending', async () => {
   });
 });
 
-it('shows nothing of one account to the next', async () => {
+test('shows nothing of one account to the next', async () => {
   const {result, server, dependencies} = await renderDetail({
     restrooms: [{...restroom, viewer: buildViewer({stars: 5})}],
   });
@@ -125,7 +125,7 @@ describe('while offline', () => {
     await app.setOnline(false);
   });
 
-  it('marks an edit as pending', async () => {
+  test('marks an edit as pending', async () => {
     await app.send(buildPinEdit(restroom.id, {name: 'Renamed'}));
 
     expect(app.result.current.restroom).toMatchObject({
@@ -134,7 +134,7 @@ describe('while offline', () => {
     });
   });
 
-  it('marks a rating as pending', async () => {
+  test('marks a rating as pending', async () => {
     await app.send(rating);
 
     expect(app.result.current.viewer).toMatchObject({
@@ -143,7 +143,7 @@ describe('while offline', () => {
     });
   });
 
-  it('lists a pending note first', async () => {
+  test('lists a pending note first', async () => {
     await app.send(buildNoteCreation(restroom.id, 'Newer'));
 
     expect(app.result.current.notes.items).toMatchObject([
@@ -152,7 +152,7 @@ describe('while offline', () => {
     ]);
   });
 
-  it('hides a deleted note', async () => {
+  test('hides a deleted note', async () => {
     await app.send({
       kind: 'deleteNote',
       payload: {restroomId: restroom.id, noteId: note.id},
@@ -162,7 +162,7 @@ describe('while offline', () => {
   });
 });
 
-it('lists a note once when its reply was lost', async () => {
+test('lists a note once when its reply was lost', async () => {
   const {result, server, send, dependencies} = await renderDetail();
   server.loseReply('createNote');
   await send(buildNoteCreation(restroom.id, 'Once'));
@@ -172,7 +172,7 @@ it('lists a note once when its reply was lost', async () => {
   expect(result.current.notes.items).toMatchObject([{text: 'Once'}]);
 });
 
-it('keeps sent contributions on screen when the next read fails', async () => {
+test('keeps sent contributions on screen when the next read fails', async () => {
   const {result, server, send} = await renderDetail();
   server.disconnect('getRestroom');
   server.disconnect('listNotes');
@@ -189,7 +189,7 @@ it('keeps sent contributions on screen when the next read fails', async () => {
   ]);
 });
 
-it('queues a one-tap contribution after a server error', async () => {
+test('queues a one-tap contribution after a server error', async () => {
   const {result, server, send} = await renderDetail();
   server.fail('giveHighFive');
 

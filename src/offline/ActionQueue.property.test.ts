@@ -231,7 +231,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-it('neither loses nor doubles a contribution under random faults and restarts', async () => {
+test('neither loses nor doubles a contribution under random faults and restarts', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.array(stepArbitrary, {maxLength: 30, size: 'max'}),

@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-it('forgets a refused pin that the user has since deleted', async () => {
+test('forgets a refused pin that the user has since deleted', async () => {
   await app.enqueue({kind: 'deleteRestroom', payload: {restroomId: pinId}});
 
   await app.replay();
@@ -38,7 +38,7 @@ describe('a refused pin with an edit and a note', () => {
     await app.replay();
   });
 
-  it('is one failed action with the latest fields and the note', () => {
+  test('is one failed action with the latest fields and the note', () => {
     expect(app.failedActions).toMatchObject([
       {
         action: {payload: {fields: {name: 'Edited'}}},
@@ -48,7 +48,7 @@ describe('a refused pin with an edit and a note', () => {
     expect(app.pendingActions).toEqual([]);
   });
 
-  it('is resent with its note', async () => {
+  test('is resent with its note', async () => {
     actionQueue.resendFailedAction(pinId);
     await app.replay();
 
@@ -59,7 +59,7 @@ describe('a refused pin with an edit and a note', () => {
     expect(app.failedActions).toEqual([]);
   });
 
-  it('passes its note to the restroom that is verified instead', async () => {
+  test('passes its note to the restroom that is verified instead', async () => {
     const restroomId = app.restroom.id;
 
     actionQueue.resendFailedAction(pinId, {
@@ -72,7 +72,7 @@ describe('a refused pin with an edit and a note', () => {
     expect(app.server.notes).toMatchObject([{restroomId}]);
   });
 
-  it('sends its note once a form has corrected it', async () => {
+  test('sends its note once a form has corrected it', async () => {
     await app.openForm(pinId).submit(buildPinCreation({name: 'Corrected'}));
     await app.replay();
 
@@ -80,7 +80,7 @@ describe('a refused pin with an edit and a note', () => {
     expect(app.failedActions).toEqual([]);
   });
 
-  it('returns to the queue with its note when corrected offline', async () => {
+  test('returns to the queue with its note when corrected offline', async () => {
     app.server.setReachable(false);
 
     await app.openForm(pinId).submit(buildPinCreation({name: 'Corrected'}));
@@ -92,7 +92,7 @@ describe('a refused pin with an edit and a note', () => {
     expect(app.failedActions).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['fails', {status: 500}],
     ['is refused', {status: 422, code: 'validation_failed'}],
   ])(
@@ -110,13 +110,13 @@ describe('a refused pin with an edit and a note', () => {
     },
   );
 
-  it('survives the deletion of another account', () => {
+  test('survives the deletion of another account', () => {
     actionQueue.eraseUserActions(createId());
 
     expect(app.failedActions).toHaveLength(1);
   });
 
-  it('leaves no text in storage when its account is deleted', () => {
+  test('leaves no text in storage when its account is deleted', () => {
     actionQueue.eraseUserActions(USER_ID);
 
     expect([...app.services.storage.items.values()].join()).not.toMatch(

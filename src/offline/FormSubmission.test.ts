@@ -32,7 +32,7 @@ function failOnceAfterCommit() {
   });
 }
 
-it('resolves to sent with the id of the record', async () => {
+test('resolves to sent with the id of the record', async () => {
   const result = await submitNote('Clean');
 
   expect(result).toMatchObject({
@@ -41,7 +41,7 @@ it('resolves to sent with the id of the record', async () => {
   });
 });
 
-it('stores the action before any request is made', async () => {
+test('stores the action before any request is made', async () => {
   submitNote('Clean');
 
   app.restart();
@@ -50,13 +50,13 @@ it('stores the action before any request is made', async () => {
   expect(listSentTexts()).toEqual(['Clean']);
 });
 
-it('resolves to queued without a connection', async () => {
+test('resolves to queued without a connection', async () => {
   app.server.setReachable(false);
 
   expect(await submitNote('Clean')).toMatchObject({status: 'queued'});
 });
 
-it('resolves to queued at the timeout, without waiting for the health check', async () => {
+test('resolves to queued at the timeout, without waiting for the health check', async () => {
   app.server.hang('*');
 
   const resultPromise = submitNote('Clean');
@@ -65,7 +65,7 @@ it('resolves to queued at the timeout, without waiting for the health check', as
   expect(await resultPromise).toMatchObject({status: 'queued'});
 });
 
-it('resolves to queued behind an action that is backing off', async () => {
+test('resolves to queued behind an action that is backing off', async () => {
   await app.enqueue(buildNoteCreation(app.restroom.id, 'Earlier'));
   app.server.fail('createNote', {times: 1});
   await app.replay();
@@ -74,7 +74,7 @@ it('resolves to queued behind an action that is backing off', async () => {
   expect(listSentTexts()).toEqual([]);
 });
 
-it('resolves to failed when the action cannot be stored', async () => {
+test('resolves to failed when the action cannot be stored', async () => {
   jest.spyOn(app.services.storage, 'setItem').mockImplementation(() => {
     throw new Error('disk full');
   });
@@ -82,7 +82,7 @@ it('resolves to failed when the action cannot be stored', async () => {
   expect(await submitNote('Clean')).toMatchObject({status: 'failed'});
 });
 
-it('hands a refusal to the form and keeps no copy', async () => {
+test('hands a refusal to the form and keeps no copy', async () => {
   app.server.fail('createNote', {status: 429, code: 'rate_limited'});
 
   const result = await submitNote('Clean');
@@ -94,13 +94,13 @@ it('hands a refusal to the form and keeps no copy', async () => {
   expect([...app.pendingActions, ...app.failedActions]).toEqual([]);
 });
 
-it('makes one record of a double tap', async () => {
+test('makes one record of a double tap', async () => {
   await Promise.all([submitNote('Clean'), submitNote('Clean')]);
 
   expect(listSentTexts()).toEqual(['Clean']);
 });
 
-it('makes a new record of a submission after a success', async () => {
+test('makes a new record of a submission after a success', async () => {
   await submitNote('First');
   await submitNote('Second');
 
@@ -108,7 +108,7 @@ it('makes a new record of a submission after a success', async () => {
 });
 
 describe('after a server error', () => {
-  it('makes no attempt while the form offers Retry', async () => {
+  test('makes no attempt while the form offers Retry', async () => {
     app.server.fail('createNote');
 
     const result = await submitNote('Clean');
@@ -119,7 +119,7 @@ describe('after a server error', () => {
     expect(app.server.getRequests('createNote')).toHaveLength(1);
   });
 
-  it('updates the committed record on an edited retry', async () => {
+  test('updates the committed record on an edited retry', async () => {
     failOnceAfterCommit();
     await submitNote('Claen');
 
@@ -128,7 +128,7 @@ describe('after a server error', () => {
     expect(listSentTexts()).toEqual(['Clean']);
   });
 
-  it.each([
+  test.each([
     ['the same id for the same outcome', 'gone', 1],
     ['a new id for another outcome', 'present', 2],
   ])(
@@ -154,7 +154,7 @@ describe('after a server error', () => {
     },
   );
 
-  it('deletes the committed record on discard', async () => {
+  test('deletes the committed record on discard', async () => {
     failOnceAfterCommit();
     await submitNote('Clean');
 
@@ -165,7 +165,7 @@ describe('after a server error', () => {
     expect(app.pendingActions).toEqual([]);
   });
 
-  it('shows no toast for the deletion that a discard causes', async () => {
+  test('shows no toast for the deletion that a discard causes', async () => {
     failOnceAfterCommit();
     await submitNote('Clean');
 
@@ -175,7 +175,7 @@ describe('after a server error', () => {
     expect(app.toastMessages).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['the form closes without a discard', () => form.release()],
     ['the app is killed', () => app.restart()],
   ])('replays the action when %s', async (_name, leaveForm) => {

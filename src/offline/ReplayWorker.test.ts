@@ -26,7 +26,7 @@ const enqueueNote = text =>
 const listSentTexts = () => app.server.notes.map(({text}) => text).reverse();
 
 describe('replay', () => {
-  it('sends actions in the order in which they were made', async () => {
+  test('sends actions in the order in which they were made', async () => {
     await enqueueNote('first');
     await enqueueNote('second');
     await enqueueNote('third');
@@ -36,7 +36,7 @@ describe('replay', () => {
     expect(listSentTexts()).toEqual(['first', 'second', 'third']);
   });
 
-  it('sends each action once when several triggers coincide', async () => {
+  test('sends each action once when several triggers coincide', async () => {
     await enqueueNote('once');
 
     await Promise.all([app.replay(), app.replay(), app.replay()]);
@@ -44,7 +44,7 @@ describe('replay', () => {
     expect(app.server.getRequests('createNote')).toHaveLength(1);
   });
 
-  it('creates one record when the reply is lost', async () => {
+  test('creates one record when the reply is lost', async () => {
     app.server.loseReply('createNote', {times: 1});
     await app.openForm().submit(buildNoteCreation(app.restroom.id, 'once'));
 
@@ -55,7 +55,7 @@ describe('replay', () => {
     expect(app.pendingActions).toEqual([]);
   });
 
-  it('sends a pin, its edits and its note after a restart', async () => {
+  test('sends a pin, its edits and its note after a restart', async () => {
     const pinId = await app.enqueue(buildPinCreation({name: 'First'}));
     await app.enqueue(buildPinEdit(pinId, {name: 'Second'}));
     await app.enqueue(buildPinEdit(pinId, {name: 'Third'}));
@@ -73,7 +73,7 @@ describe('replay', () => {
     ]);
   });
 
-  it('reports the points of a whole replay in one toast', async () => {
+  test('reports the points of a whole replay in one toast', async () => {
     app.server.override('createNote', (_request, next) => ({
       ...next(),
       pointsAwarded: 2,
@@ -86,7 +86,7 @@ describe('replay', () => {
     expect(app.toastMessages).toEqual(['2 changes sent · +4 points']);
   });
 
-  it.each([
+  test.each([
     ['the time spent in the queue', HOUR_MS, 3600],
     ['zero after the clock was set back', -HOUR_MS, 0],
   ])(
@@ -106,7 +106,7 @@ describe('replay', () => {
     },
   );
 
-  it('treats the deletion of a missing record as done', async () => {
+  test('treats the deletion of a missing record as done', async () => {
     app.server.fail('deleteNote', {status: 404, code: 'not_found'});
     await app.enqueue({
       kind: 'deleteNote',
@@ -120,7 +120,7 @@ describe('replay', () => {
 });
 
 describe('attempts', () => {
-  it.each([
+  test.each([
     ['offline', () => app.server.setReachable(false)],
     ['of server errors', () => app.server.fail('*', {status: 503})],
     ['of timeouts', () => app.server.hang('*')],
@@ -133,7 +133,7 @@ describe('attempts', () => {
     expect(app.pendingActions).toMatchObject([{attempts: 0}]);
   });
 
-  it('resumes by itself when an outage ends', async () => {
+  test('resumes by itself when an outage ends', async () => {
     await enqueueNote('kept');
     app.server.fail('*', {status: 503});
     await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -144,7 +144,7 @@ describe('attempts', () => {
     expect(listSentTexts()).toEqual(['kept']);
   });
 
-  it('counts a timeout on a healthy server', async () => {
+  test('counts a timeout on a healthy server', async () => {
     await enqueueNote('slow');
     app.server.hang('createNote');
 
@@ -154,7 +154,7 @@ describe('attempts', () => {
     expect(app.pendingActions).toMatchObject([{attempts: 1}]);
   });
 
-  it('does not let other triggers shorten the backoff', async () => {
+  test('does not let other triggers shorten the backoff', async () => {
     await enqueueNote('failing');
     app.server.fail('createNote');
 
@@ -164,7 +164,7 @@ describe('attempts', () => {
     expect(app.server.getRequests('createNote')).toHaveLength(1);
   });
 
-  it('keeps its count across a restart', async () => {
+  test('keeps its count across a restart', async () => {
     await enqueueNote('failing');
     app.server.fail('createNote');
     await app.replay();
@@ -175,7 +175,7 @@ describe('attempts', () => {
     expect(app.pendingActions).toMatchObject([{attempts: 2}]);
   });
 
-  it('sends an action that fails one time fewer than the limit', async () => {
+  test('sends an action that fails one time fewer than the limit', async () => {
     await enqueueNote('late');
     app.server.fail('createNote', {times: MAX_ATTEMPT_COUNT - 1});
 
@@ -192,24 +192,24 @@ describe('attempts', () => {
       await jest.advanceTimersByTimeAsync(MINUTE_MS);
     });
 
-    it('keeps the text among the failed actions', () => {
+    test('keeps the text among the failed actions', () => {
       expect(app.failedActions).toMatchObject([
         {action: {payload: {text: 'dropped'}}, refusal: null},
       ]);
     });
 
-    it('tells the user', () => {
+    test('tells the user', () => {
       expect(app.toastMessages).toContain(
         '1 change couldn’t be sent. See “Not sent” in your profile.',
       );
     });
 
-    it('goes on with later actions', () => {
+    test('goes on with later actions', () => {
       expect(listSentTexts()).toEqual(['later']);
     });
   });
 
-  it('does not retry a refusal', async () => {
+  test('does not retry a refusal', async () => {
     await enqueueNote('refused');
     app.server.fail('createNote', {status: 429, code: 'rate_limited'});
 
@@ -223,7 +223,7 @@ describe('attempts', () => {
 });
 
 describe('accounts', () => {
-  it('refreshes an access token that expired while actions waited', async () => {
+  test('refreshes an access token that expired while actions waited', async () => {
     await enqueueNote('first');
     await enqueueNote('second');
     app.authority.expireAccessTokens();
@@ -234,7 +234,7 @@ describe('accounts', () => {
     expect(app.server.getRequests('refreshTokens')).toHaveLength(1);
   });
 
-  it('waits for sign-in once the session has ended', async () => {
+  test('waits for sign-in once the session has ended', async () => {
     await enqueueNote('kept');
     app.authority.revokeSessions();
     await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -246,7 +246,7 @@ describe('accounts', () => {
     expect(listSentTexts()).toEqual(['kept']);
   });
 
-  it('keeps an action pending when the refresh is rate limited', async () => {
+  test('keeps an action pending when the refresh is rate limited', async () => {
     await enqueueNote('kept');
     app.authority.expireAccessTokens();
     app.server.fail('refreshTokens', {status: 429, code: 'rate_limited'});
@@ -256,7 +256,7 @@ describe('accounts', () => {
     expect(app.pendingActions).toMatchObject([{attempts: 0}]);
   });
 
-  it('neither sends nor shows the actions of another account', async () => {
+  test('neither sends nor shows the actions of another account', async () => {
     await enqueueNote('private');
     await app.dependencies.sessionManager.endSession();
 
@@ -267,7 +267,7 @@ describe('accounts', () => {
     expect(app.pendingActions).toEqual([]);
   });
 
-  it('does not retry a request in flight under the next account', async () => {
+  test('does not retry a request in flight under the next account', async () => {
     await enqueueNote('private');
     app.authority.expireAccessTokens();
     app.server.hang('createNote');
@@ -281,7 +281,7 @@ describe('accounts', () => {
     expect(app.server.notes).toEqual([]);
   });
 
-  it('sends the actions of an account when it signs in again', async () => {
+  test('sends the actions of an account when it signs in again', async () => {
     await enqueueNote('kept');
     await app.dependencies.sessionManager.endSession();
 

@@ -24,7 +24,7 @@ const readDetail = () =>
 const getUserId = () => app.dependencies.sessionManager.getSignedInUserId();
 
 describe('tokens', () => {
-  it('are kept out of ordinary storage', async () => {
+  test('are kept out of ordinary storage', async () => {
     await readMe();
 
     const {accessToken} = app.server.requests[0];
@@ -36,7 +36,7 @@ describe('tokens', () => {
     );
   });
 
-  it('are refreshed once for concurrent requests', async () => {
+  test('are refreshed once for concurrent requests', async () => {
     app.authority.expireAccessTokens();
 
     await Promise.all([readMe(), readMe(), readDetail()]);
@@ -44,7 +44,7 @@ describe('tokens', () => {
     expect(app.server.getRequests('refreshTokens')).toHaveLength(1);
   });
 
-  it('are not refreshed again for a late 401 on the previous token', async () => {
+  test('are not refreshed again for a late 401 on the previous token', async () => {
     app.authority.expireAccessTokens();
     app.server.hang('getRestroom', {times: 1});
     const slowRead = readDetail();
@@ -56,7 +56,7 @@ describe('tokens', () => {
     expect(app.server.getRequests('refreshTokens')).toHaveLength(1);
   });
 
-  it('survive a restart after a refresh', async () => {
+  test('survive a restart after a refresh', async () => {
     app.authority.expireAccessTokens();
     await readMe();
 
@@ -66,7 +66,7 @@ describe('tokens', () => {
     expect(app.server.getRequests('refreshTokens')).toHaveLength(1);
   });
 
-  it('are not stored by a refresh that finishes after sign-out', async () => {
+  test('are not stored by a refresh that finishes after sign-out', async () => {
     app.authority.expireAccessTokens();
     app.server.hang('refreshTokens');
     const read = readDetail();
@@ -79,7 +79,7 @@ describe('tokens', () => {
     expect(app.services.secureStorage.items.size).toBe(0);
   });
 
-  it('are ignored when they outlive a reinstall', async () => {
+  test('are ignored when they outlive a reinstall', async () => {
     app.services.storage.items.clear();
     app.restart();
 
@@ -90,7 +90,7 @@ describe('tokens', () => {
 });
 
 describe('a public read succeeds', () => {
-  it.each([
+  test.each([
     ['the session has ended', () => app.authority.revokeSessions()],
     [
       'the refresh fails',
@@ -118,7 +118,7 @@ describe('a public read succeeds', () => {
 });
 
 describe('the session', () => {
-  it('is known at launch without a connection', () => {
+  test('is known at launch without a connection', () => {
     app.server.setReachable(false);
 
     app.restart();
@@ -126,7 +126,7 @@ describe('the session', () => {
     expect(getUserId()).toBe(USER_ID);
   });
 
-  it.each(['fail', 'disconnect', 'loseReply'])(
+  test.each(['fail', 'disconnect', 'loseReply'])(
     'outlasts the refresh fault %s',
     async fault => {
       app.authority.expireAccessTokens();
@@ -139,7 +139,7 @@ describe('the session', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['the refresh token is refused', () => app.authority.revokeSessions()],
     [
       'a new access token is refused',
@@ -160,7 +160,15 @@ describe('the session', () => {
     expect(getUserId()).toBeNull();
   });
 
-  it('ends on this device without waiting for the server', async () => {
+  test('erases the saved profile when it expires', async () => {
+    app.authority.revokeSessions();
+
+    await expect(readMe()).rejects.toThrow('401');
+
+    expect(app.dependencies.store.get(savedProfileAtom)).toBeNull();
+  });
+
+  test('ends on this device without waiting for the server', async () => {
     app.server.hang('signOut');
 
     await app.dependencies.sessionManager.endSession();
@@ -169,7 +177,7 @@ describe('the session', () => {
     expect(app.dependencies.store.get(savedProfileAtom)).toBeNull();
   });
 
-  it('is revoked on the server at sign-out', async () => {
+  test('is revoked on the server at sign-out', async () => {
     await app.dependencies.sessionManager.endSession();
     await jest.advanceTimersByTimeAsync(0);
 
@@ -177,7 +185,7 @@ describe('the session', () => {
   });
 });
 
-it('times a request out after 15 seconds', async () => {
+test('times a request out after 15 seconds', async () => {
   app.server.hang('getMe');
 
   const errorPromise = readMe().catch(reason => reason);

@@ -55,6 +55,8 @@ export class SessionManager implements TokenSource {
   expireSession(userId: string): void {
     if (this.getSignedInUserId() === userId) {
       this.store.set(sessionAtom, {userId, isExpired: true});
+      // The account may have been deleted on another device.
+      this.store.set(savedProfileAtom, null);
     }
   }
 

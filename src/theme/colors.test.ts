@@ -45,7 +45,7 @@ function getContrastRatio(...colors) {
 }
 
 describe.each(Object.entries(PALETTES))('the %s palette', (_name, palette) => {
-  it.each(TEXT_PAIRS)(
+  test.each(TEXT_PAIRS)(
     'has a contrast of 4.5 for %s text on %s',
     (foreground, background) => {
       expect(
@@ -54,7 +54,7 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_name, palette) => {
     },
   );
 
-  it.each(GRAPHIC_PAIRS)(
+  test.each(GRAPHIC_PAIRS)(
     'has a contrast of 3 for %s shapes on %s',
     (foreground, background) => {
       expect(

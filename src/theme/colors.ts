@@ -1,4 +1,4 @@
-import palettes from './colors.json';
+import palettes from './palettes.json';
 
 export type ColorScheme = keyof typeof palettes;
 export type ColorToken = keyof typeof palettes.light;

@@ -17,7 +17,7 @@ async function padToTouchTarget(image) {
 }
 
 export async function writeMarkers() {
-  const themes = JSON.parse(await readText('src/theme/colors.json'));
+  const themes = JSON.parse(await readText('src/theme/palettes.json'));
   const pinTokens = JSON.parse(
     await readText('src/assets/pins/pinColors.json'),
   );

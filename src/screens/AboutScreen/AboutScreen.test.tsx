@@ -2,7 +2,7 @@ import {pressButton} from '@test/controls';
 import {expectAccessibleControls} from '@test/expectAccessibleControls';
 import {renderApp} from '@test/renderApp';
 
-it('links to the OpenStreetMap licence', async () => {
+test('links to the OpenStreetMap licence', async () => {
   const {services} = await renderApp({route: {name: 'About'}});
 
   await pressButton('OpenStreetMap');
@@ -12,7 +12,7 @@ it('links to the OpenStreetMap licence', async () => {
   );
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderApp({route: {name: 'About'}});
 
   expectAccessibleControls();

@@ -13,7 +13,7 @@ async function renderBlockedUsers() {
   await screen.findByText('advertiser');
 }
 
-it('unblocks a user', async () => {
+test('unblocks a user', async () => {
   await renderBlockedUsers();
 
   await pressButton('Unblock advertiser');
@@ -23,7 +23,7 @@ it('unblocks a user', async () => {
   ).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderBlockedUsers();
 
   expectAccessibleControls();

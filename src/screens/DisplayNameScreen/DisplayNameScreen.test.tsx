@@ -14,7 +14,7 @@ async function renderForm() {
   return app;
 }
 
-it('shows the new name on the profile', async () => {
+test('shows the new name on the profile', async () => {
   await renderForm();
 
   await pressButton('Save');
@@ -22,7 +22,7 @@ it('shows the new name on the profile', async () => {
   expect(await screen.findByText('new_name')).toBeOnTheScreen();
 });
 
-it('says that a name is taken', async () => {
+test('says that a name is taken', async () => {
   const {server} = await renderForm();
   server.override('updateMe', () => {
     throw new FakeApiError(409, 'display_name_taken', {
@@ -35,7 +35,7 @@ it('says that a name is taken', async () => {
   expect(await screen.findByText(/That name is taken/)).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderForm();
 
   expectAccessibleControls();

@@ -41,27 +41,27 @@ async function renderScreen(queueState, options) {
   };
 }
 
-it('says that everything is sent when nothing is left', async () => {
+test('says that everything is sent when nothing is left', async () => {
   await renderScreen({});
 
   expect(await screen.findByText('Everything’s sent')).toBeOnTheScreen();
 });
 
-it('shows the text of a dropped note and the reason', async () => {
+test('shows the text of a dropped note and the reason', async () => {
   await renderScreen({failed: [droppedNote]});
 
   expect(await screen.findByText('“Out of soap”')).toBeOnTheScreen();
   expect(screen.getByText(/We tried 5 times/)).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderScreen({failed: [droppedNote, buildDuplicate(restroom)]});
   await screen.findByText('Blue cabin');
 
   expectAccessibleControls();
 });
 
-it('resends a dropped note', async () => {
+test('resends a dropped note', async () => {
   const {server, press} = await renderScreen({failed: [droppedNote]});
 
   await press('Resend');
@@ -72,7 +72,7 @@ it('resends a dropped note', async () => {
   ]);
 });
 
-it('sends an edited note in place of the dropped one', async () => {
+test('sends an edited note in place of the dropped one', async () => {
   const {server, user, press} = await renderScreen({failed: [droppedNote]});
   await press('Edit');
 
@@ -85,7 +85,7 @@ it('sends an edited note in place of the dropped one', async () => {
   ]);
 });
 
-it('discards a note after a confirmation', async () => {
+test('discards a note after a confirmation', async () => {
   const {server, press} = await renderScreen({failed: [droppedNote]});
 
   await press('Discard');
@@ -95,7 +95,7 @@ it('discards a note after a confirmation', async () => {
   expect(server.notes).toEqual([]);
 });
 
-it('lists what still waits and sends it on request', async () => {
+test('lists what still waits and sends it on request', async () => {
   const {server, press} = await renderScreen(
     {pending: [noteAction]},
     {isOnline: false},
@@ -109,7 +109,7 @@ it('lists what still waits and sends it on request', async () => {
 });
 
 describe('a duplicate pin', () => {
-  it('can be added anyway', async () => {
+  test('can be added anyway', async () => {
     const duplicate = buildDuplicate(restroom);
     const {server, press} = await renderScreen({failed: [duplicate]});
 
@@ -122,7 +122,7 @@ describe('a duplicate pin', () => {
     expect(server.notes).toMatchObject([{restroomId: duplicate.action.id}]);
   });
 
-  it('can verify the existing pin instead', async () => {
+  test('can verify the existing pin instead', async () => {
     const {server, press} = await renderScreen({
       failed: [buildDuplicate(restroom)],
     });
@@ -136,7 +136,7 @@ describe('a duplicate pin', () => {
     expect(server.getRequests('createRestroom')).toEqual([]);
   });
 
-  it('passes its note to the user’s own existing pin without verifying it', async () => {
+  test('passes its note to the user’s own existing pin without verifying it', async () => {
     const {server, press} = await renderScreen({
       failed: [buildDuplicate({...restroom, createdBy: USER_ID})],
     });

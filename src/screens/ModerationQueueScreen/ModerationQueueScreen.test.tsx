@@ -21,13 +21,13 @@ async function renderQueue() {
   return app;
 }
 
-it('lists the reasons of the flags', async () => {
+test('lists the reasons of the flags', async () => {
   await renderQueue();
 
   expect(screen.getByText('3 flags: Spam (2), Other (1)')).toBeOnTheScreen();
 });
 
-it('filters by type', async () => {
+test('filters by type', async () => {
   await renderQueue();
 
   await pressControl('radio', 'Stories 0');
@@ -35,7 +35,7 @@ it('filters by type', async () => {
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });
 
-it('moves a hidden item under the Hidden filter', async () => {
+test('moves a hidden item under the Hidden filter', async () => {
   await renderQueue();
   await pressButton('Hide');
   await screen.findByText('Nothing to review');
@@ -45,7 +45,7 @@ it('moves a hidden item under the Hidden filter', async () => {
   expect(await screen.findByText(`“${ITEM.text}”`)).toBeOnTheScreen();
 });
 
-it('says so when a review is refused', async () => {
+test('says so when a review is refused', async () => {
   const {server} = await renderQueue();
   server.fail('restoreTarget', {status: 403, code: 'forbidden'});
 
@@ -54,7 +54,7 @@ it('says so when a review is refused', async () => {
   expect(await screen.findByText(/isn’t allowed/)).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderQueue();
 
   expectAccessibleControls();

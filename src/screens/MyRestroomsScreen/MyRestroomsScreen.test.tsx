@@ -16,7 +16,7 @@ function renderMyRestrooms(options = {}) {
   });
 }
 
-it('deletes a pin after a confirmation', async () => {
+test('deletes a pin after a confirmation', async () => {
   await renderMyRestrooms();
 
   await pressButton('Delete Trailhead');
@@ -25,7 +25,7 @@ it('deletes a pin after a confirmation', async () => {
   expect(await screen.findByText('No pins yet')).toBeOnTheScreen();
 });
 
-it('does not claim that there are no pins while offline', async () => {
+test('does not claim that there are no pins while offline', async () => {
   await renderMyRestrooms({isOnline: false});
 
   expect(
@@ -33,7 +33,7 @@ it('does not claim that there are no pins while offline', async () => {
   ).toBeOnTheScreen();
 });
 
-it('keeps a sent pin listed when the next read fails', async () => {
+test('keeps a sent pin listed when the next read fails', async () => {
   const {server, dependencies} = await renderMyRestrooms();
   await screen.findByText('Trailhead');
   server.disconnect('listMyRestrooms');
@@ -44,7 +44,7 @@ it('keeps a sent pin listed when the next read fails', async () => {
   expect(screen.getByText('Cabin')).toBeOnTheScreen();
 });
 
-it('marks a hidden pin', async () => {
+test('marks a hidden pin', async () => {
   await renderMyRestrooms({
     restrooms: [buildRestroom({createdBy: USER_ID, status: 'hidden'})],
   });
@@ -52,7 +52,7 @@ it('marks a hidden pin', async () => {
   expect(await screen.findByText('Hidden from others')).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderMyRestrooms();
   await screen.findByText('Trailhead');
 

@@ -15,7 +15,7 @@ async function renderMyStories(fields = {}) {
   await screen.findByText(story.text);
 }
 
-it('deletes a story after a confirmation', async () => {
+test('deletes a story after a confirmation', async () => {
   await renderMyStories();
 
   await pressButton(/^Delete story posted/);
@@ -24,13 +24,13 @@ it('deletes a story after a confirmation', async () => {
   expect(await screen.findByText('No stories yet')).toBeOnTheScreen();
 });
 
-it('marks a hidden story', async () => {
+test('marks a hidden story', async () => {
   await renderMyStories({status: 'hidden'});
 
   expect(screen.getByText('Hidden from others')).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderMyStories();
 
   expectAccessibleControls();

@@ -20,7 +20,7 @@ async function renderForm(text) {
   return app;
 }
 
-it('returns to the detail with the new note', async () => {
+test('returns to the detail with the new note', async () => {
   await renderForm('Bring paper.');
 
   await pressButton('Save');
@@ -28,13 +28,13 @@ it('returns to the detail with the new note', async () => {
   expect(await screen.findByText('Bring paper.')).toBeOnTheScreen();
 });
 
-it('counts an emoji as one character', async () => {
+test('counts an emoji as one character', async () => {
   await renderForm('🚻🚻');
 
   expect(screen.getByText('2/500')).toBeOnTheScreen();
 });
 
-it('refuses a blank note', async () => {
+test('refuses a blank note', async () => {
   await renderForm('   ');
 
   await pressButton('Save');
@@ -42,7 +42,7 @@ it('refuses a blank note', async () => {
   expect(await screen.findByText('Write something first.')).toBeOnTheScreen();
 });
 
-it('keeps the text and offers Retry after a server error', async () => {
+test('keeps the text and offers Retry after a server error', async () => {
   const {server} = await renderForm('Bring paper.');
   server.fail('createNote');
 
@@ -52,7 +52,7 @@ it('keeps the text and offers Retry after a server error', async () => {
   expect(screen.getByDisplayValue('Bring paper.')).toBeOnTheScreen();
 });
 
-it('shows the reason for a refusal', async () => {
+test('shows the reason for a refusal', async () => {
   const {server} = await renderForm('Bring paper.');
   server.fail('createNote', {status: 429, code: 'rate_limited'});
 
@@ -61,7 +61,7 @@ it('shows the reason for a refusal', async () => {
   expect(await screen.findByText(/reached the limit/)).toBeOnTheScreen();
 });
 
-it('keeps a note whose form is closed while it is being sent', async () => {
+test('keeps a note whose form is closed while it is being sent', async () => {
   const {server} = await renderForm('Bring paper.');
   server.hang('createNote');
   await pressButton('Save');
@@ -72,7 +72,7 @@ it('keeps a note whose form is closed while it is being sent', async () => {
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
 });
 
-it('closes on return when another screen covered it as the note was sent', async () => {
+test('closes on return when another screen covered it as the note was sent', async () => {
   const {server, services} = await renderForm('Bring paper.');
   server.hang('createNote');
   await pressButton('Save');
@@ -84,7 +84,7 @@ it('closes on return when another screen covered it as the note was sent', async
   expect(await screen.findByText('Bring paper.')).toBeOnTheScreen();
 });
 
-it('asks for sign-in when a note is saved after the session expired', async () => {
+test('asks for sign-in when a note is saved after the session expired', async () => {
   const {dependencies} = await renderForm('Bring paper.');
   act(() => dependencies.sessionManager.expireSession(USER_ID));
 
@@ -93,7 +93,7 @@ it('asks for sign-in when a note is saved after the session expired', async () =
   expect(await screen.findByText(/Sign in again/)).toBeOnTheScreen();
 });
 
-it('says why a note cannot be saved after sign-out', async () => {
+test('says why a note cannot be saved after sign-out', async () => {
   const {dependencies} = await renderForm('Bring paper.');
   await act(() => dependencies.sessionManager.endSession());
 
@@ -102,7 +102,7 @@ it('says why a note cannot be saved after sign-out', async () => {
   expect(await screen.findByText(/been signed out/)).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderForm('Bring paper.');
 
   expectAccessibleControls();

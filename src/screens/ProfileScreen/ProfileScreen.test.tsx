@@ -11,13 +11,13 @@ async function renderProfile(options = {}) {
   return app;
 }
 
-it('shows the points left to the next rank', async () => {
+test('shows the points left to the next rank', async () => {
   await renderProfile({me: {points: 340, rank: RANKS[2], nextRank: RANKS[3]}});
 
   expect(await screen.findByText('160 to Throne Tracker')).toBeOnTheScreen();
 });
 
-it('keeps a guest’s units after a restart', async () => {
+test('keeps a guest’s units after a restart', async () => {
   const {restartApp} = await renderProfile();
   await pressControl('radio', 'Miles');
 
@@ -26,7 +26,7 @@ it('keeps a guest’s units after a restart', async () => {
   expect(await screen.findByRole('radio', {name: 'Miles'})).toBeChecked();
 });
 
-it('passes new units to the watch', async () => {
+test('passes new units to the watch', async () => {
   const {services} = await renderProfile();
 
   await pressControl('radio', 'Miles');
@@ -34,7 +34,7 @@ it('passes new units to the watch', async () => {
   expect(services.watchLink.sendUnits).toHaveBeenCalledWith('imperial');
 });
 
-it('turns notifications off on the server', async () => {
+test('turns notifications off on the server', async () => {
   const {server} = await renderProfile({isSignedIn: true});
 
   await pressControl('switch', 'Notifications');
@@ -42,13 +42,13 @@ it('turns notifications off on the server', async () => {
   await waitFor(() => expect(server.me.pushEnabled).toBe(false));
 });
 
-it('offers the moderation queue only to a moderator', async () => {
+test('offers the moderation queue only to a moderator', async () => {
   await renderProfile({me: {isModerator: false}});
 
   expect(screen.queryByText('Moderation queue')).toBeNull();
 });
 
-it('becomes a guest’s profile after sign-out', async () => {
+test('becomes a guest’s profile after sign-out', async () => {
   await renderProfile({isSignedIn: true});
 
   await pressButton('Sign out');
@@ -60,7 +60,7 @@ it('becomes a guest’s profile after sign-out', async () => {
   ).toBeOnTheScreen();
 });
 
-it('warns about unsent actions before sign-out', async () => {
+test('warns about unsent actions before sign-out', async () => {
   const {
     dependencies: {actionQueue},
   } = await renderProfile({isSignedIn: true, isOnline: false});
@@ -77,7 +77,7 @@ it('warns about unsent actions before sign-out', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says why when account deletion fails', async () => {
+test('says why when account deletion fails', async () => {
   await renderProfile({isSignedIn: true, isOnline: false});
 
   await pressButton('Delete my account and data');
@@ -86,7 +86,7 @@ it('says why when account deletion fails', async () => {
   expect(await screen.findByText(/can’t reach Loopin/)).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['a guest', {}],
   ['a moderator', {me: {isModerator: true}}],
 ])('labels every control for %s', async (_name, options) => {

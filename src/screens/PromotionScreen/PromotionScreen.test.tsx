@@ -12,14 +12,14 @@ async function renderPromotion() {
   await screen.findByLabelText('Porcelain Legend, 1,000 points');
 }
 
-it('names the new rank and the next one', async () => {
+test('names the new rank and the next one', async () => {
   await renderPromotion();
 
   expect(screen.getByText('You’re a Flush Finder')).toBeOnTheScreen();
   expect(screen.getByText('297 points to Throne Tracker')).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderPromotion();
 
   expectAccessibleControls();

@@ -24,7 +24,7 @@ async function renderDetail(fields = {}, options = {}) {
   return app;
 }
 
-it('shows the attributes', async () => {
+test('shows the attributes', async () => {
   await renderDetail({wheelchair: 'yes', changingTable: 'no', fee: 'paid'});
 
   expect(screen.getByLabelText('Wheelchair: Yes')).toBeOnTheScreen();
@@ -32,13 +32,13 @@ it('shows the attributes', async () => {
   expect(screen.getByLabelText('Fee: Paid')).toBeOnTheScreen();
 });
 
-it('shows hours that did not parse as written', async () => {
+test('shows hours that did not parse as written', async () => {
   await renderDetail({hours: 'Match days only'});
 
   expect(screen.getByText('Match days only')).toBeOnTheScreen();
 });
 
-it('opens directions to the restroom', async () => {
+test('opens directions to the restroom', async () => {
   const {services} = await renderDetail({lat: 60.17, lng: 24.95});
 
   await pressButton('Navigate');
@@ -48,19 +48,19 @@ it('opens directions to the restroom', async () => {
   );
 });
 
-it('credits the directory on its pins', async () => {
+test('credits the directory on its pins', async () => {
   await renderDetail({source: 'directory'});
 
   expect(screen.getByText(/Restroom data: Refuge Restrooms/)).toBeOnTheScreen();
 });
 
-it('has neither edit nor high-five on an ownerless pin', async () => {
+test('has neither edit nor high-five on an ownerless pin', async () => {
   await renderDetail({source: 'osm'}, {isSignedIn: true});
 
   expect(screen.queryByRole('button', {name: /Edit|High-five/})).toBeNull();
 });
 
-it('disables verify, rate and high-five on an own pin, with the reason', async () => {
+test('disables verify, rate and high-five on an own pin, with the reason', async () => {
   await renderDetail({createdBy: USER_ID}, {isSignedIn: true});
 
   for (const name of ['Verify', 'Rate', /High-five/]) {
@@ -69,7 +69,7 @@ it('disables verify, rate and high-five on an own pin, with the reason', async (
   expect(screen.getByText(/your own pin/)).toBeOnTheScreen();
 });
 
-it('tells the owner that their pin is hidden', async () => {
+test('tells the owner that their pin is hidden', async () => {
   await renderDetail(
     {createdBy: USER_ID, status: 'hidden'},
     {isSignedIn: true},
@@ -78,13 +78,13 @@ it('tells the owner that their pin is hidden', async () => {
   expect(screen.getByText(/was flagged and is hidden/)).toBeOnTheScreen();
 });
 
-it('invites the first note', async () => {
+test('invites the first note', async () => {
   await renderDetail();
 
   expect(await screen.findByText(/Leave the first note/)).toBeOnTheScreen();
 });
 
-it('loads the next page of notes', async () => {
+test('loads the next page of notes', async () => {
   const environment = createTestEnvironment({
     restrooms: [buildRestroomDetail({id: restroomId})],
   });
@@ -100,7 +100,7 @@ it('loads the next page of notes', async () => {
   expect(await screen.findByText('Older note')).toBeOnTheScreen();
 });
 
-it('loads the restroom on "Try again" after a failure', async () => {
+test('loads the restroom on "Try again" after a failure', async () => {
   const environment = createTestEnvironment({
     restrooms: [buildRestroomDetail({id: restroomId})],
     location: 'denied',
@@ -117,7 +117,7 @@ it('loads the restroom on "Try again" after a failure', async () => {
   ).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderDetail(
     {createdBy: contributor.id, contributor},
     {notes: [buildNote({restroomId})], stories: [buildStory({restroomId})]},

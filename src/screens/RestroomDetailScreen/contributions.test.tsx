@@ -32,7 +32,7 @@ function expectRequests(server, operationId, requests) {
   );
 }
 
-it('sends the chosen verification outcome', async () => {
+test('sends the chosen verification outcome', async () => {
   const {server} = await renderDetail();
 
   await pressButton('Verify');
@@ -42,7 +42,7 @@ it('sends the chosen verification outcome', async () => {
   await expectRequests(server, 'verifyRestroom', [{body: {outcome: 'locked'}}]);
 });
 
-it('keeps the chosen stars for Retry after a server error', async () => {
+test('keeps the chosen stars for Retry after a server error', async () => {
   const {server} = await renderDetail();
   server.fail('rateRestroom', {times: 1});
   await pressButton('Rate');
@@ -57,7 +57,7 @@ it('keeps the chosen stars for Retry after a server error', async () => {
   ]);
 });
 
-it('removes an own rating', async () => {
+test('removes an own rating', async () => {
   const {server} = await renderDetail({viewer: buildViewer({stars: 3})});
 
   await pressButton('Rate');
@@ -66,7 +66,7 @@ it('removes an own rating', async () => {
   await expectRequests(server, 'deleteRating', [{path: {id: restroomId}}]);
 });
 
-it('leaves the removal of a rating to the queue after a server error', async () => {
+test('leaves the removal of a rating to the queue after a server error', async () => {
   const {server} = await renderDetail({viewer: buildViewer({stars: 3})});
   server.fail('deleteRating');
 
@@ -76,7 +76,7 @@ it('leaves the removal of a rating to the queue after a server error', async () 
   expect(await screen.findByText(/Saved on this phone/)).toBeOnTheScreen();
 });
 
-it('keeps a verification that is refused after its sheet was closed', async () => {
+test('keeps a verification that is refused after its sheet was closed', async () => {
   const {server, dependencies} = await renderDetail();
   server.hang('verifyRestroom');
   server.override('verifyRestroom', () => {
@@ -91,7 +91,7 @@ it('keeps a verification that is refused after its sheet was closed', async () =
   expect(dependencies.store.get(failedActionsAtom)).toHaveLength(1);
 });
 
-it('deletes an own note after a confirmation', async () => {
+test('deletes an own note after a confirmation', async () => {
   const note = buildNote({restroomId, author: buildAuthor({id: USER_ID})});
   await renderDetail({}, {notes: [note]});
 
@@ -101,7 +101,7 @@ it('deletes an own note after a confirmation', async () => {
   expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
 });
 
-it('flags the restroom with a reason', async () => {
+test('flags the restroom with a reason', async () => {
   const {server} = await renderDetail();
 
   await pressButton('Flag this restroom');
@@ -111,7 +111,7 @@ it('flags the restroom with a reason', async () => {
   await expectRequests(server, 'flagRestroom', [{body: {reason: 'wrong'}}]);
 });
 
-it('hides the note of a blocked author even when the next read fails', async () => {
+test('hides the note of a blocked author even when the next read fails', async () => {
   const author = buildAuthor({displayName: 'advertiser'});
   const note = buildNote({restroomId, author});
   const {server} = await renderDetail({}, {notes: [note]});
@@ -124,7 +124,7 @@ it('hides the note of a blocked author even when the next read fails', async () 
   expect(screen.queryByText(note.text)).toBeNull();
 });
 
-it('reports an unknown attribute with one answer', async () => {
+test('reports an unknown attribute with one answer', async () => {
   const {server} = await renderDetail();
 
   await pressButton(/^Fee: Unknown/);
@@ -133,7 +133,7 @@ it('reports an unknown attribute with one answer', async () => {
   await expectRequests(server, 'reportAttributes', [{body: {fee: 'free'}}]);
 });
 
-it('withdraws an attribute report', async () => {
+test('withdraws an attribute report', async () => {
   const {server} = await renderDetail({
     fee: 'free',
     visitorReportedAttributes: ['fee'],
@@ -148,7 +148,7 @@ it('withdraws an attribute report', async () => {
   await expectRequests(server, 'reportAttributes', [{body: {fee: null}}]);
 });
 
-it('asks a guest to sign in', async () => {
+test('asks a guest to sign in', async () => {
   await renderDetail({}, {isSignedIn: false});
 
   await pressButton('Verify');
@@ -156,7 +156,7 @@ it('asks a guest to sign in', async () => {
   expect(await screen.findByText('Sign in to contribute')).toBeOnTheScreen();
 });
 
-it.each(['Verify', 'Rate', 'Flag this restroom', /^Wheelchair/])(
+test.each(['Verify', 'Rate', 'Flag this restroom', /^Wheelchair/])(
   'labels every control of the sheet behind %s',
   async buttonName => {
     await renderDetail();

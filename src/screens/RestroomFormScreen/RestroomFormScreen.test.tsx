@@ -43,7 +43,7 @@ async function saveBesideDuplicate(existingRestroom) {
   return server;
 }
 
-it('saves every field at the current location', async () => {
+test('saves every field at the current location', async () => {
   const {server} = await renderForm();
 
   await fillField(NAME_LABEL, '  Trailhead  ');
@@ -73,7 +73,7 @@ it('saves every field at the current location', async () => {
   });
 });
 
-it('moves the pin to a tap on the map', async () => {
+test('moves the pin to a tap on the map', async () => {
   const {server} = await renderForm();
 
   fireEvent(screen.getByTestId('map'), 'press', getPositionAt(40));
@@ -82,7 +82,7 @@ it('moves the pin to a tap on the map', async () => {
   expect(await getSavedBody(server)).toMatchObject(getPositionAt(40));
 });
 
-it('places the pin at a fix that arrives after the form opens', async () => {
+test('places the pin at a fix that arrives after the form opens', async () => {
   const {server, services} = await renderForm({location: 'pending'});
 
   act(() => services.location.emitFix(getPositionAt(70)));
@@ -91,7 +91,7 @@ it('places the pin at a fix that arrives after the form opens', async () => {
   expect(await getSavedBody(server)).toMatchObject(getPositionAt(70));
 });
 
-it('does not place the pin at an old fix', async () => {
+test('does not place the pin at an old fix', async () => {
   const {server, services} = await renderForm({location: 'pending'});
 
   act(() =>
@@ -103,7 +103,7 @@ it('does not place the pin at an old fix', async () => {
   expect(await getSavedBody(server)).toMatchObject(getPositionAt(3000));
 });
 
-it('requires manual placement when location is denied', async () => {
+test('requires manual placement when location is denied', async () => {
   await renderForm({location: 'denied'});
 
   await pressButton('Save');
@@ -113,7 +113,7 @@ it('requires manual placement when location is denied', async () => {
   ).toBeOnTheScreen();
 });
 
-it('zooms in on taps until one is precise enough to place the pin', async () => {
+test('zooms in on taps until one is precise enough to place the pin', async () => {
   await renderForm({location: 'denied'});
 
   while (screen.queryByText('Tap to zoom in')) {
@@ -123,7 +123,7 @@ it('zooms in on taps until one is precise enough to place the pin', async () => 
   expect(screen.getByText('Tap the map to place the pin')).toBeOnTheScreen();
 });
 
-it('refuses a name of 81 characters beside the field', async () => {
+test('refuses a name of 81 characters beside the field', async () => {
   await renderForm();
 
   await fillField(NAME_LABEL, 'a'.repeat(81));
@@ -134,7 +134,7 @@ it('refuses a name of 81 characters beside the field', async () => {
   ).toBeOnTheScreen();
 });
 
-it('saves a duplicate on "Add anyway"', async () => {
+test('saves a duplicate on "Add anyway"', async () => {
   const server = await saveBesideDuplicate(buildRestroom());
 
   await pressButton('Add anyway');
@@ -142,7 +142,7 @@ it('saves a duplicate on "Add anyway"', async () => {
   expect(await getSavedBody(server)).toMatchObject({allowDuplicate: true});
 });
 
-it('does not ask about the duplicate again on Retry', async () => {
+test('does not ask about the duplicate again on Retry', async () => {
   const server = await saveBesideDuplicate(buildRestroom());
   await screen.findByRole('button', {name: 'Add anyway'});
   server.fail('createRestroom', {times: 1});
@@ -158,7 +158,7 @@ it('does not ask about the duplicate again on Retry', async () => {
   );
 });
 
-it('verifies the other pin on "Verify existing"', async () => {
+test('verifies the other pin on "Verify existing"', async () => {
   const existingRestroom = buildRestroom();
   const server = await saveBesideDuplicate(existingRestroom);
 
@@ -171,7 +171,7 @@ it('verifies the other pin on "Verify existing"', async () => {
   );
 });
 
-it('keeps the typed text when the user declines to discard it', async () => {
+test('keeps the typed text when the user declines to discard it', async () => {
   await renderForm();
   await fillField(NAME_LABEL, 'Trailhead');
 
@@ -181,7 +181,7 @@ it('keeps the typed text when the user declines to discard it', async () => {
   expect(await screen.findByDisplayValue('Trailhead')).toBeOnTheScreen();
 });
 
-it('closes when the user confirms the discard', async () => {
+test('closes when the user confirms the discard', async () => {
   await renderForm();
   await fillField(NAME_LABEL, 'Trailhead');
 
@@ -193,7 +193,7 @@ it('closes when the user confirms the discard', async () => {
   ).toBeOnTheScreen();
 });
 
-it('asks before closing on a failed save, even with no field changed', async () => {
+test('asks before closing on a failed save, even with no field changed', async () => {
   const {server} = await renderForm();
   server.fail('createRestroom');
   await pressButton('Save');
@@ -204,7 +204,7 @@ it('asks before closing on a failed save, even with no field changed', async () 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-it('sends only the changed fields of an edit', async () => {
+test('sends only the changed fields of an edit', async () => {
   const restroom = buildRestroomDetail({
     name: 'Old name',
     createdBy: USER_ID,
@@ -224,7 +224,25 @@ it('sends only the changed fields of an edit', async () => {
   });
 });
 
-it('does not adopt the answers of visitors when the detail arrives after the form opens', async () => {
+test('resends a field that was reverted after a failed edit', async () => {
+  const restroom = buildRestroomDetail({name: 'Old name', createdBy: USER_ID});
+  const {server} = await renderForm({
+    restrooms: [restroom],
+    route: {name: 'RestroomForm', params: {restroomId: restroom.id}},
+  });
+  server.fail('updateRestroom', {times: 1});
+  await fillField(NAME_LABEL, 'New name');
+  await pressButton('Save');
+
+  await fillField(NAME_LABEL, 'Old name');
+  await pressButton('Retry');
+
+  expect(await getSavedBody(server, 'updateRestroom')).toEqual({
+    name: 'Old name',
+  });
+});
+
+test('does not adopt the answers of visitors when the detail arrives after the form opens', async () => {
   const restroom = buildRestroomDetail({
     createdBy: USER_ID,
     fee: 'free',
@@ -249,7 +267,7 @@ it('does not adopt the answers of visitors when the detail arrives after the for
   });
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderForm();
 
   expectAccessibleControls();

@@ -43,13 +43,17 @@ export function convertToFields({
   };
 }
 
+/** Includes each field of `earlierChanges`, which the server may have applied before it failed. */
 export function selectChangedFields(
   fields: RestroomFields,
   savedFields: RestroomFields,
+  earlierChanges: Partial<RestroomFields>,
 ): Partial<RestroomFields> {
   return Object.fromEntries(
     Object.entries(fields).filter(
-      ([name, value]) => value !== savedFields[name as keyof RestroomFields],
+      ([name, value]) =>
+        name in earlierChanges ||
+        value !== savedFields[name as keyof RestroomFields],
     ),
   );
 }

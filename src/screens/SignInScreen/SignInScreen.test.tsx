@@ -24,7 +24,7 @@ async function emitWebViewEvent(eventName, data?) {
   fireEvent(await screen.findByTestId(WEB_VIEW_ID), eventName, data);
 }
 
-it('returns to the previous screen, signed in', async () => {
+test('returns to the previous screen, signed in', async () => {
   await renderSignIn({displayName: 'trail_runner'});
 
   await emitWebViewEvent('message', SIGNED_IN_MESSAGE);
@@ -32,7 +32,7 @@ it('returns to the previous screen, signed in', async () => {
   expect(await screen.findByText('trail_runner')).toBeOnTheScreen();
 });
 
-it('asks for a display name after the first sign-in', async () => {
+test('asks for a display name after the first sign-in', async () => {
   await renderSignIn({displayName: null});
 
   await emitWebViewEvent('message', SIGNED_IN_MESSAGE);
@@ -40,7 +40,7 @@ it('asks for a display name after the first sign-in', async () => {
   expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
 });
 
-it.each(['not JSON', '{"type":"signedIn"}'])(
+test.each(['not JSON', '{"type":"signedIn"}'])(
   'ignores the message %s',
   async data => {
     await renderSignIn();
@@ -51,7 +51,7 @@ it.each(['not JSON', '{"type":"signedIn"}'])(
   },
 );
 
-it('loads the page again after it fails to load', async () => {
+test('loads the page again after it fails to load', async () => {
   await renderSignIn();
   await emitWebViewEvent('error');
 
@@ -60,7 +60,7 @@ it('loads the page again after it fails to load', async () => {
   expect(screen.getByTestId(WEB_VIEW_ID)).toBeOnTheScreen();
 });
 
-it('finishes without a new code when the profile request failed', async () => {
+test('finishes without a new code when the profile request failed', async () => {
   const {server} = await renderSignIn({displayName: 'trail_runner'});
   server.fail('getMe', {times: 1});
   await emitWebViewEvent('message', SIGNED_IN_MESSAGE);
@@ -70,7 +70,7 @@ it('finishes without a new code when the profile request failed', async () => {
   expect(await screen.findByText('trail_runner')).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderSignIn();
   await emitWebViewEvent('error');
 

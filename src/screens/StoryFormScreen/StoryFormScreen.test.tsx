@@ -12,13 +12,13 @@ async function renderForm(text) {
   await fillField('Your story', text);
 }
 
-it('says that stories are public', async () => {
+test('says that stories are public', async () => {
   await renderForm('A');
 
   expect(screen.getByText(/Stories are public/)).toBeOnTheScreen();
 });
 
-it('refuses a story of 9 characters', async () => {
+test('refuses a story of 9 characters', async () => {
   await renderForm('Too short');
 
   await pressButton('Post');
@@ -28,7 +28,7 @@ it('refuses a story of 9 characters', async () => {
   ).toBeOnTheScreen();
 });
 
-it('posts a story without a restroom', async () => {
+test('posts a story without a restroom', async () => {
   await renderForm('Just in time, again.');
 
   await pressButton('Post');
@@ -36,7 +36,7 @@ it('posts a story without a restroom', async () => {
   expect(await screen.findByText('Just in time, again.')).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderForm('A');
 
   expectAccessibleControls();

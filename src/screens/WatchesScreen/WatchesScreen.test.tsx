@@ -22,7 +22,7 @@ async function renderWatches({watches = [], status = 'ready'} = {}) {
   return app;
 }
 
-it('lists the watch once it redeems its code', async () => {
+test('lists the watch once it redeems its code', async () => {
   const {server, services} = await renderWatches();
   services.watchLink.sendPairingCode.mockImplementation(async () => {
     server.watches = [WATCH];
@@ -33,7 +33,7 @@ it('lists the watch once it redeems its code', async () => {
   expect(await screen.findByText(WATCH.name)).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['noWatch', /can’t find a watch/],
   ['appNotInstalled', /Install Loopin on your watch/],
 ])('says what to do for the status %s', async (status, message) => {
@@ -44,7 +44,7 @@ it.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-it('says so when the code does not reach the watch', async () => {
+test('says so when the code does not reach the watch', async () => {
   const {services} = await renderWatches();
   services.watchLink.sendPairingCode.mockRejectedValue(
     new Error('unreachable'),
@@ -55,7 +55,7 @@ it('says so when the code does not reach the watch', async () => {
   expect(await screen.findByText(/didn’t answer/)).toBeOnTheScreen();
 });
 
-it('unpairs a watch after a confirmation', async () => {
+test('unpairs a watch after a confirmation', async () => {
   await renderWatches({watches: [WATCH]});
 
   await pressButton('Unpair Running watch');
@@ -65,7 +65,7 @@ it('unpairs a watch after a confirmation', async () => {
   expect(await screen.findByText('None yet.')).toBeOnTheScreen();
 });
 
-it('labels every control', async () => {
+test('labels every control', async () => {
   await renderWatches({watches: [WATCH]});
 
   expectAccessibleControls();

@@ -7,7 +7,7 @@ import notifee, {
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
 
-import colors from '@/theme/colors.json';
+import palettes from '@/theme/palettes.json';
 
 import type {NotificationService} from '../NotificationService';
 
@@ -64,7 +64,7 @@ export function createNotificationService(): NotificationService {
         android: {
           channelId,
           smallIcon: 'ic_notification',
-          color: colors.light.primary,
+          color: palettes.light.primary,
           pressAction: {id: 'default'},
         },
       });

@@ -13,7 +13,7 @@ import {
 import {useSendAction} from '@/hooks/useSendAction';
 import {useSession} from '@/hooks/useSession';
 import {useSubmissionGuard} from '@/hooks/useSubmissionGuard';
-import type {Contribution} from '@/offline/PendingAction';
+import type {Contribution, RestroomFields} from '@/offline/PendingAction';
 
 import {
   type RestroomFormValues,
@@ -45,21 +45,25 @@ export function useSaveRestroom(
   const guard = useSubmissionGuard(form.formState.isDirty, submission);
   const [duplicate, setDuplicate] = useState<Restroom | null>(null);
   const wasDuplicateAllowed = useRef(false);
+  const submittedChanges = useRef<Partial<RestroomFields>>({});
 
   function createContribution(
     values: RestroomFormValues,
     allowDuplicate: boolean,
   ): Contribution {
     const fields = convertToFields(values);
-    return savedRestroom
-      ? {
-          kind: 'updateRestroom',
-          payload: {
-            restroomId: savedRestroom.id,
-            fields: selectChangedFields(fields, savedRestroom),
-          },
-        }
-      : {kind: 'createRestroom', payload: {fields, allowDuplicate}};
+    if (savedRestroom === undefined) {
+      return {kind: 'createRestroom', payload: {fields, allowDuplicate}};
+    }
+    submittedChanges.current = selectChangedFields(
+      fields,
+      savedRestroom,
+      submittedChanges.current,
+    );
+    return {
+      kind: 'updateRestroom',
+      payload: {restroomId: savedRestroom.id, fields: submittedChanges.current},
+    };
   }
 
   function submitValues(values: RestroomFormValues, allowDuplicate: boolean) {
