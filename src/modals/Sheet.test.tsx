@@ -33,3 +33,30 @@ test('closes when a notification opens another screen', async () => {
 
   expect(await screen.findByRole('heading', {name: 'Profile'})).toBeVisible();
 });
+
+test('closes when it is dragged away', async () => {
+  await openSheet();
+
+  fireEvent(screen.UNSAFE_getByProps({enablePanDownToClose: true}), 'close');
+
+  expect(screen.queryByLabelText(/^Go to /)).toBeNull();
+});
+
+test('leaves the next sheet open when its closing animation ends late', async () => {
+  const restroom = buildRestroom();
+  await renderApp({
+    isSignedIn: true,
+    restrooms: [restroom],
+    route: {name: 'RestroomDetail', params: {restroomId: restroom.id}},
+  });
+  await pressButton('Verify');
+  const {onClose: endAnimation} = screen.UNSAFE_getByProps({
+    enablePanDownToClose: true,
+  }).props;
+  await pressButton('Close');
+  await pressButton('Rate');
+
+  act(() => endAnimation());
+
+  expect(screen.getByText('How was it?')).toBeOnTheScreen();
+});

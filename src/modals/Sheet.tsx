@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
-import {type ReactNode, useEffect, useRef, useState} from 'react';
+import {type ReactNode, useEffect, useId, useRef, useState} from 'react';
 import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
 import Animated, {
   interpolate,
@@ -45,6 +45,16 @@ function SheetSurface({
   const scrimStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1]),
   }));
+
+  // The library calls the handler that it had when the animation began. By its
+  // end this sheet may be hidden, and `onClose` would close the next one.
+  const dismissHandlerRef = useRef<(() => void) | null>(null);
+  useEffect(() => {
+    dismissHandlerRef.current = isVisible ? onClose : null;
+    return () => {
+      dismissHandlerRef.current = null;
+    };
+  }, [isVisible, onClose]);
 
   useEffect(() => {
     if (isVisible) {
@@ -90,7 +100,7 @@ function SheetSurface({
         enablePanDownToClose={isVisible}
         topInset={insets.top + 8}
         onChange={focusWhenOpen}
-        onClose={isVisible ? onClose : undefined}
+        onClose={() => dismissHandlerRef.current?.()}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}>
         <BottomSheetScrollView contentContainerStyle={{paddingBottom}}>
@@ -121,6 +131,8 @@ function SheetHandle() {
 /** A bottom sheet over the whole app, as tall as its content, which scrolls. */
 export function Sheet({children, ...props}: SheetProps) {
   const {isVisible, onClose} = props;
+  // The portal host sets no keys, so one sheet would inherit another's animation.
+  const surfaceKey = useId();
   // The last visible content stays on screen while the sheet slides away.
   const [retainedChildren, setRetainedChildren] = useState<ReactNode>(null);
   useModalBehavior(isVisible, onClose);
@@ -147,7 +159,7 @@ export function Sheet({children, ...props}: SheetProps) {
   }
   return (
     <Portal>
-      <SheetSurface {...props}>
+      <SheetSurface key={surfaceKey} {...props}>
         {isVisible ? children : retainedChildren}
       </SheetSurface>
     </Portal>
